@@ -1,0 +1,58 @@
+import { Fraction } from 'fraction.js';
+
+import { getDecimalCount, type Unit } from '@/domain/precision';
+import type { VolumeEntry } from '@/domain/volume';
+
+/** Stands in for a figure while there is no result. */
+export const NO_FIGURE = '—';
+
+/** Keeps a figure on the same line as its unit. */
+export const NO_BREAK_SPACE = '\u00A0';
+
+export const PER_100_ML = `per 100${NO_BREAK_SPACE}mL`;
+
+/** Enough for the product of two typed values, so that formatExact never rounds. */
+const EXACT_DECIMAL_COUNT = 24;
+
+/** Formats a typed value, a constant or another terminating decimal without rounding it. */
+export function formatExact(value: Fraction | number | string): string {
+  return new Fraction(value).toFixed(EXACT_DECIMAL_COUNT, { trailingZeros: false });
+}
+
+/** Rounds a calculated value half up to the precision of `unit`. Only 0 is shown as "0". */
+export function formatFigure(value: Fraction, unit: Unit): string {
+  const decimalCount = getDecimalCount(value, unit);
+  const figure = value.toFixed(decimalCount, { trailingZeros: false });
+  if (figure !== '0' || value.equals(0)) return figure;
+  return `less than ${formatExact(new Fraction(1, 10 ** decimalCount))}`;
+}
+
+export function appendUnit(figure: string, unit: Unit): string {
+  return unit === '%' ? `${figure}%` : `${figure}${NO_BREAK_SPACE}${unit}`;
+}
+
+/** formatFigure, with the unit. */
+export function formatQuantity(value: Fraction, unit: Unit): string {
+  return appendUnit(formatFigure(value, unit), unit);
+}
+
+/** formatExact, with the unit. */
+export function formatExactQuantity(value: Fraction | number | string, unit: Unit): string {
+  return appendUnit(formatExact(value), unit);
+}
+
+/** Formats a typed, stocked or prescribed concentration. */
+export function formatPct(value: Fraction | number | string): string {
+  return formatExactQuantity(value, '%');
+}
+
+/** Echoes a volume as it was typed: "60 mL/kg/day" or "5 mL every 2 h". */
+export function formatVolumeEntry(volume: VolumeEntry): string {
+  if (volume.unit !== 'mL/feed') return formatExactQuantity(volume.amount, volume.unit);
+  return `${formatExactQuantity(volume.amount, 'mL')} every ${formatExactQuantity(volume.intervalH, 'h')}`;
+}
+
+/** Marks an estimate on screen. A summary is ASCII, so it uses a word. */
+export function markApproximate(figure: string): string {
+  return `≈${NO_BREAK_SPACE}${figure}`;
+}
