@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { space } from '@/theme/tokens';
+import { useLayout } from '@/theme/useLayout';
+
+import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
+
+/** From the caret to the bottom of the tallest error: the one with the "Use 0.85 kg" button. */
+const ERROR_CLEARANCE = 72;
+
+interface ScrollPaneProps {
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A column of cards that scrolls the focused field and its error clear of the keyboard bar. */
+export function ScrollPane({ contentStyle, children }: ScrollPaneProps): ReactElement {
+  const { fontScale } = useLayout();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={(KEYBOARD_BAR_HEIGHT + ERROR_CLEARANCE) * fontScale}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xl },
+});

@@ -1,0 +1,93 @@
+/** Colour roles. `onX` is the text colour on `x`. Red is reserved for danger. */
+const LIGHT_PALETTE = {
+  page: '#F8F5F6',
+  surface: '#FFFFFF',
+  surfaceVariant: '#F3EDF0',
+  outline: '#EADFE4',
+  onSurface: '#1F161B',
+  onSurfaceVariant: '#6A5B63',
+  field: '#FBF8F9',
+  fieldOutline: '#9C8B94',
+  accent: '#851A4D',
+  onAccent: '#FFFFFF',
+  accentContainer: '#F8E7EF',
+  heroStart: '#93204F',
+  heroEnd: '#5C0F3A',
+  onHero: '#FFFFFF',
+  onHeroVariant: '#F3D5E2',
+  danger: '#C81E14',
+  dangerContainer: '#FEECEA',
+  dangerFill: '#D92317',
+  onDangerFill: '#FFFFFF',
+  caution: '#7A4A00',
+  cautionContainer: '#FFF3D6',
+  cautionFill: '#FFC94D',
+  onCautionFill: '#3A2500',
+  positiveFill: '#B6F0CC',
+  onPositiveFill: '#0A3D22',
+  carbohydrate: '#B86A00',
+  protein: '#1F6FC4',
+  lipid: '#7B4BC4',
+  feed: '#0E7C78',
+  water: '#4A90B8',
+  heroOverlay: '#FFFFFF2E',
+  bagBase: '#FFF0F6',
+  bagAdditive: '#F2A0C4',
+  dangerTrack: '#F5BDB8',
+  inverseSurface: '#1F161B',
+  onInverseSurface: '#FFFFFF',
+  inverseAccent: '#F2A0C4',
+  scrim: '#000000',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+export type ColorRole = keyof Palette;
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_PALETTE: Palette = {
+  page: '#110D10',
+  surface: '#1D181C',
+  surfaceVariant: '#2A2228',
+  outline: '#372D34',
+  onSurface: '#F6EFF3',
+  onSurfaceVariant: '#B5A6AE',
+  field: '#251F24',
+  fieldOutline: '#7D6D76',
+  accent: '#F2A0C4',
+  onAccent: '#3F0A24',
+  accentContainer: '#3A1829',
+  heroStart: '#7A1B44',
+  heroEnd: '#470C2D',
+  onHero: '#FFFFFF',
+  onHeroVariant: '#EFCBDB',
+  danger: '#FF8F85',
+  dangerContainer: '#3F1512',
+  dangerFill: '#D92317',
+  onDangerFill: '#FFFFFF',
+  caution: '#FFCF6B',
+  cautionContainer: '#352708',
+  cautionFill: '#FFC94D',
+  onCautionFill: '#3A2500',
+  positiveFill: '#B6F0CC',
+  onPositiveFill: '#0A3D22',
+  carbohydrate: '#F5B041',
+  protein: '#6DB3F7',
+  lipid: '#B99AF2',
+  feed: '#5CCFC8',
+  water: '#8CC6E6',
+  heroOverlay: '#FFFFFF2E',
+  bagBase: '#FFF0F6',
+  bagAdditive: '#F2A0C4',
+  dangerTrack: '#66211C',
+  inverseSurface: '#F6EFF3',
+  onInverseSurface: '#1F161B',
+  inverseAccent: '#851A4D',
+  scrim: '#000000',
+};
+
+export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+
+/** Returns `color`, a #RRGGBB value, at 14% opacity. */
+export function createTint(color: string): string {
+  return `${color}24`;
+}
