@@ -1,0 +1,1 @@
+export { GirScreen as default } from '@/screens/Gir/GirScreen';

@@ -1,0 +1,1 @@
+export { UnitSettingsScreen as default } from '@/screens/UnitSettings/UnitSettingsScreen';

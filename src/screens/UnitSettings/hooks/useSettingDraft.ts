@@ -1,0 +1,59 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { NumberInputProps } from '@/components/ui/field/NumberInput';
+import type { ErrorMessage } from '@/components/ui/field/useVisibleError';
+import type { FieldError } from '@/domain/fieldError';
+import type { Quantity } from '@/domain/limits';
+import { parseSetting } from '@/domain/parseField';
+import { describeError } from '@/format/fieldMessages';
+import { formatExactQuantity } from '@/format/figures';
+import { QUANTITY_LABELS } from '@/format/ranges';
+
+interface SettingDraftOptions {
+  quantity: Quantity;
+  savedText: string;
+  /** False while the field is hidden, which ends editing as leaving the screen does. */
+  isFieldShown?: boolean;
+  onSave: (text: string) => void;
+}
+
+function describeDraftError(
+  error: FieldError,
+  quantity: Quantity,
+  savedText: string,
+): ErrorMessage {
+  const message = describeError(error);
+  const savedValue = formatExactQuantity(savedText, QUANTITY_LABELS[quantity].unit);
+  return { ...message, text: `${message.text}. Still using ${savedValue}` };
+}
+
+/** Holds a setting's typed text, and saves it only when editing ends with a valid value. */
+export function useSettingDraft({
+  quantity,
+  savedText,
+  isFieldShown = true,
+  onSave,
+}: SettingDraftOptions): Omit<NumberInputProps, 'unit'> {
+  const [text, setText] = useState(savedText);
+  const isEditable = useIsFocused() && isFieldShown;
+  const parsed = parseSetting(text, quantity);
+
+  function saveDraft(): void {
+    if (parsed.ok && parsed.value !== savedText) onSave(parsed.value);
+  }
+
+  // A native input that is unmounted or detached does not always report a blur.
+  const saveHiddenDraft = useEffectEvent(saveDraft);
+  useEffect(() => {
+    if (!isEditable) saveHiddenDraft();
+  }, [isEditable]);
+
+  return {
+    label: QUANTITY_LABELS[quantity].name,
+    text,
+    error: parsed.error && describeDraftError(parsed.error, quantity, savedText),
+    onChangeText: setText,
+    onBlur: saveDraft,
+  };
+}
