@@ -9,8 +9,6 @@ export const NO_FIGURE = '—';
 /** Keeps a figure on the same line as its unit. */
 export const NO_BREAK_SPACE = '\u00A0';
 
-export const PER_100_ML = `per 100${NO_BREAK_SPACE}mL`;
-
 /** Enough for the product of two typed values, so that formatExact never rounds. */
 const EXACT_DECIMAL_COUNT = 24;
 
@@ -29,6 +27,11 @@ export function formatFigure(value: Fraction, unit: Unit): string {
 
 export function appendUnit(figure: string, unit: Unit): string {
   return unit === '%' ? `${figure}%` : `${figure}${NO_BREAK_SPACE}${unit}`;
+}
+
+/** Appends "per 100 mL", on the same line as the last word of `text`. */
+export function appendPer100Ml(text: string): string {
+  return [text, 'per', '100', 'mL'].join(NO_BREAK_SPACE);
 }
 
 /** formatFigure, with the unit. */

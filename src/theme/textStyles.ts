@@ -40,6 +40,7 @@ const COLUMN_MAX_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {
   result: defineVariant(56, 800, { ...TABULAR, maxScale: 1.2 }),
+  narrowResult: defineVariant(46, 800, { ...TABULAR, maxScale: 1.4 }),
   recipeVolume: defineVariant(32, 800, { ...TABULAR, maxScale: 1.5 }),
   figure: defineVariant(22, 800, TABULAR),
   field: defineVariant(20, 700, TABULAR),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '@/domain/glucose';
 import { radius, shadow, space } from '@/theme/tokens';
+import { useLayout } from '@/theme/useLayout';
 import { usePalette } from '@/theme/usePalette';
 
 import { RouteBadge } from './RouteBadge';
@@ -20,10 +21,11 @@ interface ResultCardProps {
 /** The gradient card that holds a calculator's main result. */
 export function ResultCard({ title, route, footer, children }: ResultCardProps): ReactElement {
   const palette = usePalette();
+  const { isNarrow } = useLayout();
 
   return (
     <View style={styles.shadow}>
-      <HeroGradient style={styles.card}>
+      <HeroGradient style={[styles.card, { paddingHorizontal: isNarrow ? space.lg : space.xl }]}>
         <View style={[styles.row, styles.header]}>
           <AppText role="heading" variant="overline" color="onHeroVariant">
             {title}
@@ -42,7 +44,6 @@ export function ResultCard({ title, route, footer, children }: ResultCardProps):
 const styles = StyleSheet.create({
   shadow: { borderRadius: radius.card, boxShadow: shadow.hero },
   card: {
-    paddingHorizontal: space.xl,
     paddingVertical: space.lg,
     borderRadius: radius.card,
     overflow: 'hidden',
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: 6,
   },
-  header: { minHeight: 30 },
+  header: { minHeight: 30, columnGap: 2 },
   footer: { marginTop: 10, paddingTop: space.md, borderTopWidth: 1 },
 });

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useLayout } from '@/theme/useLayout';
+
+import { AppText } from '../ui/AppText';
 import { FigureText } from '../ui/FigureText';
 
 interface ResultFigureProps {
@@ -7,16 +11,25 @@ interface ResultFigureProps {
   unit: string;
 }
 
-/** The main figure of a result card. */
+/** The main figure of a result card. With large text, its unit goes directly under it. */
 export function ResultFigure({ figure, unit }: ResultFigureProps): ReactElement {
+  const { isNarrow, isVeryNarrow } = useLayout();
+
   return (
-    <FigureText
-      variant="result"
-      color="onHero"
-      figure={figure}
-      unit={unit}
-      unitVariant="largeUnit"
-      unitColor="onHeroVariant"
-    />
+    <View accessible>
+      <FigureText
+        variant={isNarrow ? 'narrowResult' : 'result'}
+        color="onHero"
+        figure={figure}
+        unit={isVeryNarrow ? undefined : unit}
+        unitVariant="largeUnit"
+        unitColor="onHeroVariant"
+      />
+      {isVeryNarrow && (
+        <AppText variant="largeUnit" color="onHeroVariant">
+          {unit}
+        </AppText>
+      )}
+    </View>
   );
 }

@@ -29,6 +29,7 @@ export function PageLayout({ header, keyboardBar, children }: PageLayoutProps): 
     <ScreenFrame keyboardBar={keyboardBar}>
       {!isShort && <View style={[styles.column, styles.fixedHeader]}>{header}</View>}
       <ScrollPane
+        isFocusable={!keyboardBar}
         contentStyle={[styles.column, !hasTabBar && { paddingBottom: insets.bottom + space.xl }]}
       >
         {isShort && header}

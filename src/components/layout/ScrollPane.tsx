@@ -12,16 +12,19 @@ const ERROR_CLEARANCE = 72;
 
 interface ScrollPaneProps {
   contentStyle?: StyleProp<ViewStyle>;
+  /** Lets a hardware keyboard scroll a pane that has no control of its own. */
+  isFocusable?: boolean;
   children: ReactNode;
 }
 
 /** A column of cards that scrolls the focused field and its error clear of the keyboard bar. */
-export function ScrollPane({ contentStyle, children }: ScrollPaneProps): ReactElement {
+export function ScrollPane({ contentStyle, isFocusable, children }: ScrollPaneProps): ReactElement {
   const { fontScale } = useLayout();
 
   return (
     <KeyboardAwareScrollView
       bottomOffset={(KEYBOARD_BAR_HEIGHT + ERROR_CLEARANCE) * fontScale}
+      tabIndex={isFocusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}
     >

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, LogBox, Pressable, StyleSheet, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+
+// react-native-modal calls InteractionManager, which works until React Native 0.89 removes it.
+LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 /** react-native-modal replaces a duration of 0 with its default. */
 const REDUCED_MOTION_DURATION_MS = 1;

@@ -49,7 +49,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
-  const { isVeryNarrow } = useLayout();
+  const { isNarrow, isVeryNarrow } = useLayout();
   const colors = APPEARANCE_COLORS[appearance];
   const trackStyle = {
     backgroundColor: palette[colors.track],
@@ -80,7 +80,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && selectionStyle]}>
               {segment.icon && <Icon icon={segment.icon} color={color} size={15} />}
-              <AppText variant="control" color={color} style={styles.label}>
+              <AppText variant={isNarrow ? 'badge' : 'control'} color={color} style={styles.label}>
                 {segment.label}
               </AppText>
             </View>

@@ -3,6 +3,7 @@ import { Fraction } from 'fraction.js';
 import { findNearest } from '../arithmetic';
 import { calculateGir, isHighGir, needsCentralLine } from '../glucose';
 import { MAX_VOLUME_ML_KG_DAY } from '../limits';
+import { roundToTenth } from '../precision';
 import type { PeripheralLimitPct } from '../settings';
 import { convertFromMlKgDay } from '../volume';
 import type { GirResult } from './girResult';
@@ -61,11 +62,15 @@ function buildRow(
   };
 }
 
+function hasEnterableVolume({ volumeMlKgDay }: RateTableRow): boolean {
+  return roundToTenth(volumeMlKgDay).gt(0) && volumeMlKgDay.lte(MAX_VOLUME_ML_KG_DAY);
+}
+
 /** Tabulates GIR around the main bag's volume, omitting volumes that the GIR form rejects. */
 export function buildRateTable(result: GirResult, limitPct: PeripheralLimitPct): RateTable {
   const columns = buildColumns(result.concentrationPct, limitPct);
-  const rows = VOLUME_OFFSETS_ML_KG_DAY.map((offset) => result.mainBag.volumeMlKgDay.add(offset))
-    .filter((volumeMlKgDay) => volumeMlKgDay.gt(0) && volumeMlKgDay.lte(MAX_VOLUME_ML_KG_DAY))
-    .map((volumeMlKgDay) => buildRow(result, columns, volumeMlKgDay));
-  return { columns, rows };
+  const rows = VOLUME_OFFSETS_ML_KG_DAY.map((offset) =>
+    buildRow(result, columns, result.mainBag.volumeMlKgDay.add(offset)),
+  );
+  return { columns, rows: rows.filter((row) => row.isCurrent || hasEnterableVolume(row)) };
 }

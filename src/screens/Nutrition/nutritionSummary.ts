@@ -3,12 +3,12 @@ import type { Intake } from '@/domain/nutrition/intake';
 import type { NutritionTotals } from '@/domain/nutrition/totals';
 import type { UnitSettings } from '@/domain/settings';
 import {
+  appendPer100Ml,
   appendUnit,
   formatExactQuantity,
   formatPct,
   formatQuantity,
   formatVolumeEntry,
-  PER_100_ML,
 } from '@/format/figures';
 import { addSourceNames, SOURCE_TYPE_NAMES } from '@/format/rowNames';
 import {
@@ -33,7 +33,7 @@ function formatFeedComposition({ kcal, grams }: Composition): string {
     ...(grams.protein ? [`${formatExactQuantity(grams.protein, 'g')} protein`] : []),
     ...(grams.lipid ? [`${formatExactQuantity(grams.lipid, 'g')} fat`] : []),
   ];
-  return `${values.join(', ')} ${PER_100_ML}`;
+  return appendPer100Ml(values.join(', '));
 }
 
 /** Lists the composition that was typed in the row, unless the row's name already states it. */

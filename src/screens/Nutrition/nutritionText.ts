@@ -8,6 +8,7 @@ import { roundToTenth } from '@/domain/precision';
 import type { UnitSettings } from '@/domain/settings';
 import { convertToMlKgDay } from '@/domain/volume';
 import {
+  appendPer100Ml,
   formatExact,
   formatExactQuantity,
   formatFigure,
@@ -15,7 +16,6 @@ import {
   formatQuantity,
   formatVolumeEntry,
   NO_BREAK_SPACE,
-  PER_100_ML,
 } from '@/format/figures';
 import { formatList } from '@/format/lists';
 import { describeCentralFluids } from '@/format/routeMessages';
@@ -51,9 +51,9 @@ function formatStrength({ form, composition: { kcal, grams } }: NutritionSource)
         ? `${formatPct(grams.carbohydrate)}${NO_BREAK_SPACE}glucose`
         : null;
     case 'amino':
-      return grams.protein && `${formatExactQuantity(grams.protein, 'g')} ${PER_100_ML}`;
+      return grams.protein && appendPer100Ml(formatExactQuantity(grams.protein, 'g'));
     case 'fortified':
-      return `${formatExactQuantity(kcal, 'kcal')} ${PER_100_ML}`;
+      return appendPer100Ml(formatExactQuantity(kcal, 'kcal'));
     default:
       return null;
   }
@@ -76,7 +76,7 @@ export function describeSourceType(type: SourceType, settings: UnitSettings): st
     case 'ivGlucose':
       return 'Any strength';
     case 'amino':
-      return `${formatExactQuantity(settings.aminoGPer100, 'g')} ${PER_100_ML}, from Settings`;
+      return `${appendPer100Ml(formatExactQuantity(settings.aminoGPer100, 'g'))}, from Settings`;
     case 'lipid':
       return `${formatPct(settings.lipidPct)} emulsion, from Settings`;
     case 'pn':
@@ -86,7 +86,7 @@ export function describeSourceType(type: SourceType, settings: UnitSettings): st
     case 'breastMilk':
     case 'standard':
     case 'preterm':
-      return `${formatExactQuantity(settings.feeds[type].kcalPer100, 'kcal')} ${PER_100_ML}, from Settings`;
+      return `${appendPer100Ml(formatExactQuantity(settings.feeds[type].kcalPer100, 'kcal'))}, from Settings`;
     case 'fortified':
       return 'Values from the label';
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createAnimatedComponent, useAnimatedProps, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import { ClipPath, Defs, G, Path, Rect, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +15,7 @@ const HANGER_AND_PORTS_PATH =
   'M38 16v-5a7 7 0 0 1 7-7h10a7 7 0 0 1 7 7v5M33 138v14h10v-14M57 138v9h10v-9';
 const GRADUATIONS_PATH = 'M11 56h10M11 76h6M11 96h10M11 116h6';
 
-const AnimatedRect = createAnimatedComponent(Rect);
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 interface BagDiagramProps {
   width: number;

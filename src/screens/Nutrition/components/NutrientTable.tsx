@@ -39,7 +39,7 @@ function formatGirCell({ girMgKgMin }: Intake, { hasEstimatedGir }: Column): str
 }
 
 function NutrientRow({ name, unit, columns, formatCell }: NutrientRowProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isVeryNarrow } = useLayout();
   const cells = columns.map((column) => ({
     title: column.title,
     figure: column.intake ? formatCell(column.intake, column) : NO_FIGURE,
@@ -55,7 +55,7 @@ function NutrientRow({ name, unit, columns, formatCell }: NutrientRowProps): Rea
         aria-label={`${name}, ${unit}: ${description}`}
         style={styles.row}
       >
-        <View style={isNarrow ? styles.fullWidthName : styles.name}>
+        <View style={isVeryNarrow ? styles.fullWidthName : styles.name}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="footnote" color="onSurfaceVariant">
             {unit}
@@ -77,7 +77,7 @@ function NutrientRow({ name, unit, columns, formatCell }: NutrientRowProps): Rea
 
 /** GIR and the three nutrients, from IV sources alone and, when there is a feed, with feeds. */
 export function NutrientTable({ totals }: NutrientTableProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isVeryNarrow } = useLayout();
   const hasFeeds = useAppSelector((state) =>
     state.nutrition.sources.some((source) => isFeedType(source.type)),
   );
@@ -88,7 +88,7 @@ export function NutrientTable({ totals }: NutrientTableProps): ReactElement {
   return (
     <Panel>
       <View aria-hidden style={styles.row}>
-        {!isNarrow && <View style={styles.name} />}
+        {!isVeryNarrow && <View style={styles.name} />}
         {columns.map(({ title }) => (
           <AppText key={title} variant="caption" color="onSurfaceVariant" style={styles.cell}>
             {title}
@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1.9, alignSelf: 'center' },
   fullWidthName: { width: '100%' },
-  cell: { flex: 1, textAlign: 'right' },
+  cell: { flex: 1, minWidth: 76, textAlign: 'right' },
   figure: { paddingVertical: 5 },
 });

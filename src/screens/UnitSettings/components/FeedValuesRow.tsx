@@ -8,7 +8,7 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { NumberFieldPair } from '@/components/ui/field/NumberFieldPair';
 import type { NumberInputProps } from '@/components/ui/field/NumberInput';
 import type { FeedValues, PresetFeedType } from '@/domain/settings';
-import { formatExactQuantity, PER_100_ML } from '@/format/figures';
+import { appendPer100Ml, formatExactQuantity } from '@/format/figures';
 import { SOURCE_TYPE_NAMES } from '@/format/rowNames';
 import { useActions, useAppSelector } from '@/store/StoreContext';
 import { space } from '@/theme/tokens';
@@ -54,7 +54,9 @@ export function FeedValuesRow({
       <DisclosureRow
         {...SOURCE_ICONS[feedType]}
         title={SOURCE_TYPE_NAMES[feedType]}
-        subtitle={`${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate ${PER_100_ML}`}
+        subtitle={appendPer100Ml(
+          `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate`,
+        )}
         isExpanded={isExpanded}
         onPress={onToggle}
       />
