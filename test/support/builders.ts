@@ -13,9 +13,11 @@ import type { PersistedState } from '@/store/appState';
 /** 08 Jan 2027 08:15 in the local time zone. */
 export const NOW_MS = new Date(2027, 0, 8, 8, 15).getTime();
 
+export const HOUR_MS = 3_600_000;
+
 let rowCount = 0;
 
-function createRowId(): string {
+export function createRowId(): string {
   rowCount += 1;
   return `row-${rowCount}`;
 }
