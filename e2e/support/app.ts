@@ -2,7 +2,7 @@ import { test as baseTest, expect, type Locator, type Page } from '@playwright/t
 
 import type { PersistedState } from '@/store/appState';
 
-import { buildStorageItems, NOW_MS } from '../../test/support/builders';
+import { buildStorageItems } from '../../test/support/builders';
 
 export interface LaunchOptions {
   path?: string;
@@ -33,12 +33,11 @@ export const test = baseTest.extend({
   },
 });
 
-/** Opens the app at NOW_MS. Storage is seeded once, so a reload reads what the app wrote. */
+/** Opens the app. Storage is seeded once, so a reload reads what the app wrote. */
 export async function launchApp(
   page: Page,
   { path = '/', state = {}, storageItems }: LaunchOptions = {},
 ): Promise<void> {
-  await page.clock.setSystemTime(NOW_MS);
   await page.addInitScript(
     (items) => {
       if (localStorage.length === 0) Object.assign(localStorage, items);

@@ -9,6 +9,7 @@ import {
   buildPatient,
   buildSettings,
   buildSource,
+  HOUR_MS,
   NOW_MS,
 } from '../../test/support/builders';
 
@@ -33,7 +34,6 @@ export const DEVICES = {
 } satisfies Record<string, Device>;
 
 const ANIMATION_TIMEOUT_MS = 400;
-const HOUR_MS = 3_600_000;
 const LONG_NAME = 'Dopamine 30 mg/kg in 50 mL, UVC lumen 2b';
 
 const patient = buildPatient('1');
@@ -197,6 +197,7 @@ export const SCENES = {
 export async function showScene(page: Page, scene: Scene, device: Device): Promise<void> {
   await page.setViewportSize(device.viewport);
   await setSafeAreaInsets(page, device.insets);
+  await page.clock.setSystemTime(NOW_MS);
   await launchApp(page, scene);
 
   if (scene.buttonLabel) await getButton(page, scene.buttonLabel).click();
