@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowNameField } from '@/components/clinical/RowNameField';
 import { FadeInView } from '@/components/ui/FadeInView';
-import { NumberFieldPair } from '@/components/ui/field/NumberFieldPair';
 import { IconButton } from '@/components/ui/IconButton';
 import { Separator } from '@/components/ui/Separator';
-import { parseOtherFluid, type OtherFluidForm } from '@/domain/gir/girForm';
-import { describeFieldError } from '@/format/fieldMessages';
+import type { OtherFluidForm } from '@/domain/gir/girForm';
 import { formatOtherFluidName } from '@/format/rowNames';
-import { useWeightKg } from '@/hooks/useWeightKg';
 import { useActions } from '@/store/StoreContext';
 import { space } from '@/theme/tokens';
+
+import { OtherFluidFields } from './OtherFluidFields';
 
 interface OtherFluidRowProps {
   fluid: OtherFluidForm;
@@ -27,7 +26,6 @@ export const OtherFluidRow = memo(function OtherFluidRow({
   autoFocus,
 }: OtherFluidRowProps): ReactElement {
   const { replaceRow, removeRow } = useActions().otherFluids;
-  const errors = parseOtherFluid(fluid, useWeightKg()).error;
   const rowName = formatOtherFluidName(fluid, index);
 
   return (
@@ -50,24 +48,7 @@ export const OtherFluidRow = memo(function OtherFluidRow({
           />
         </View>
       </View>
-      <NumberFieldPair
-        first={{
-          label: 'Rate',
-          rowName,
-          unit: 'mL/h',
-          text: fluid.rateMlH,
-          error: describeFieldError(errors?.rateMlH),
-          onChangeText: (rateMlH) => replaceRow({ ...fluid, rateMlH }),
-        }}
-        second={{
-          label: 'Glucose',
-          rowName,
-          unit: '%',
-          text: fluid.glucosePct,
-          error: describeFieldError(errors?.glucosePct),
-          onChangeText: (glucosePct) => replaceRow({ ...fluid, glucosePct }),
-        }}
-      />
+      <OtherFluidFields fluid={fluid} rowName={rowName} />
     </FadeInView>
   );
 });

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Milk from 'lucide-react-native/icons/milk';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { CopySummaryButton } from '@/components/clinical/CopySummaryButton';
 import { EmptyResultCard } from '@/components/clinical/EmptyResultCard';
@@ -33,6 +33,8 @@ export function NutritionResults({ totals, prompt }: NutritionResultsProps): Rea
   const sourceCount = useAppSelector((state) => state.nutrition.sources.length);
   const { clearRows } = useActions().sources;
   const { isTwoPane } = useLayout();
+  // The table by source has up to 155 figures, so it renders directly after the totals.
+  const deferredTotals = useDeferredValue(totals);
   if (sourceCount === 0 && !isTwoPane) return null;
 
   const sources = totals ? addSourceNames(totals.sources, settings) : [];
@@ -61,7 +63,7 @@ export function NutritionResults({ totals, prompt }: NutritionResultsProps): Rea
         />
       )}
       {totals?.energySplit && <EnergySplitPanel shares={totals.energySplit} />}
-      {totals && <SourceTable sources={sources} total={totals.total} />}
+      {totals && deferredTotals && <SourceTable totals={deferredTotals} />}
       {sourceCount > 0 && (
         <ButtonPair>
           <CopySummaryButton

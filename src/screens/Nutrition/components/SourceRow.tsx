@@ -1,23 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SOURCE_ICONS } from '@/components/clinical/sourceIcons';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { AppText } from '@/components/ui/AppText';
-import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import { FadeInView } from '@/components/ui/FadeInView';
 import { Separator } from '@/components/ui/Separator';
 import { SwipeToRemove } from '@/components/ui/SwipeToRemove';
-import { parseSource } from '@/domain/nutrition/source';
 import type { SourceForm } from '@/domain/nutrition/sourceForm';
-import { formatFieldsPrompt } from '@/format/prompts';
-import { useWeightKg } from '@/hooks/useWeightKg';
-import { useActions, useAppSelector } from '@/store/StoreContext';
-import { space } from '@/theme/tokens';
+import { useActions } from '@/store/StoreContext';
 
-import { describeSourceType, formatSourceEntry } from '../nutritionText';
-import { SourceFields } from './SourceFields';
+import { SourceEditor } from './SourceEditor';
+import { SourceHeading } from './SourceHeading';
 
 export interface ExpandedRow {
   id: string;
@@ -41,56 +31,30 @@ export const SourceRow = memo(function SourceRow({
   expansion,
   onExpand,
 }: SourceRowProps): ReactElement {
-  const settings = useAppSelector((state) => state.settings);
   const { removeRow } = useActions().sources;
-  const weightKg = useWeightKg();
-
-  const { id, type } = source;
-  const parsed = parseSource(source, weightKg, settings);
-  const entry = parsed.ok
-    ? formatSourceEntry(parsed.value, weightKg)
-    : `Incomplete. ${formatFieldsPrompt(parsed.error)}`;
+  const { id } = source;
   const removeSource = (): void => removeRow(id, name);
+  const toggleExpansion = (): void => onExpand(expansion ? null : { id, autoFocus: false });
 
   return (
     <FadeInView>
       {!isFirst && <Separator />}
       <SwipeToRemove onRemove={removeSource}>
-        {/* An expanded heading keeps its height during typing, so the fields under it never move. */}
-        <DisclosureRow
-          {...SOURCE_ICONS[type]}
-          title={name}
-          titleLineCount={expansion ? 1 : undefined}
-          subtitle={expansion ? describeSourceType(type, settings) : entry}
-          subtitleColor={expansion || parsed.ok ? 'onSurfaceVariant' : 'caution'}
+        <SourceHeading
+          source={source}
+          name={name}
           isExpanded={expansion !== null}
-          onPress={() => onExpand(expansion ? null : { id, autoFocus: false })}
+          onPress={toggleExpansion}
         />
       </SwipeToRemove>
       {expansion && (
-        <FadeInView style={styles.editor}>
-          <SourceFields source={source} errors={parsed.error} autoFocus={expansion.autoFocus} />
-          <View style={styles.footer}>
-            <AppText variant="caption" color="onSurfaceVariant" style={styles.entry}>
-              {entry}
-            </AppText>
-            <ActionButton
-              label="Remove"
-              accessibilityLabel={`Remove ${name}`}
-              icon={Trash}
-              tone="plain"
-              shape="pill"
-              onPress={removeSource}
-            />
-          </View>
-        </FadeInView>
+        <SourceEditor
+          source={source}
+          name={name}
+          autoFocus={expansion.autoFocus}
+          onRemove={removeSource}
+        />
       )}
     </FadeInView>
   );
-});
-
-const styles = StyleSheet.create({
-  editor: { gap: 6, paddingHorizontal: space.lg, paddingBottom: 6 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  entry: { flex: 1 },
 });

@@ -5,12 +5,15 @@ import { AppText } from '@/components/ui/AppText';
 import { FigureText } from '@/components/ui/FigureText';
 import { Panel } from '@/components/ui/Panel';
 import type { Intake } from '@/domain/nutrition/intake';
+import type { NutritionTotals } from '@/domain/nutrition/totals';
 import { formatFigure } from '@/format/figures';
+import { addSourceNames } from '@/format/rowNames';
+import { useAppSelector } from '@/store/StoreContext';
 import { space } from '@/theme/tokens';
 import { useLayout } from '@/theme/useLayout';
 import { usePalette } from '@/theme/usePalette';
 
-import { formatNutrientFigure, type NamedSource } from '../nutritionText';
+import { formatNutrientFigure } from '../nutritionText';
 
 /** A longer name needs more than two lines beside its figures, so names move above them. */
 const MAX_INLINE_NAME_LENGTH = 24;
@@ -33,8 +36,7 @@ interface TableRowProps extends IntakeFigures {
 }
 
 interface SourceTableProps {
-  sources: readonly NamedSource[];
-  total: Intake;
+  totals: NutritionTotals;
 }
 
 function formatIntake(intake: Intake): IntakeFigures {
@@ -86,8 +88,12 @@ const TableRow = memo(function TableRow({
 });
 
 /** What each source contributes to the totals. */
-export function SourceTable({ sources, total }: SourceTableProps): ReactElement {
+export function SourceTable({ totals }: SourceTableProps): ReactElement {
+  const settings = useAppSelector((state) => state.settings);
   const { isNarrow } = useLayout();
+
+  const { total } = totals;
+  const sources = addSourceNames(totals.sources, settings);
   const hasLongName = sources.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   const hasLowerBound = total.protein.isLowerBound || total.lipid.isLowerBound;
   const isStacked = isNarrow || hasLongName || hasLowerBound;
