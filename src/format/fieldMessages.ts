@@ -19,12 +19,12 @@ const INVALID_NUMBER_MESSAGES: Record<InvalidNumberCause, string> = {
   nonDigit: 'Enter a number, without letters or symbols',
   sign: 'Enter a number, without a plus or minus sign',
   space: 'Enter a number, without spaces in it',
-  separators: 'Enter a number with one decimal point at most',
+  separators: 'Enter a number with one point or comma at most',
   tooLong: `Enter a number of ${MAX_NUMBER_LENGTH} characters at most`,
 };
 
 function appendSettingsPointer(message: string, hasStrongerBag: boolean): string {
-  return hasStrongerBag ? message : `${message}. No stronger bag is ticked in Settings`;
+  return hasStrongerBag ? message : `${message}. No bag above the target is ticked in Settings`;
 }
 
 function formatErrorText(error: FieldError): string {

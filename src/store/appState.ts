@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import { EMPTY_GIR_FORM, type GirForm } from '@/domain/gir/girForm';
-import { EMPTY_MIXER_FORM, type MixerForm } from '@/domain/mixer/mixerForm';
+import { EMPTY_MIXER_FORM, hasPicks, type MixerForm } from '@/domain/mixer/mixerForm';
 import { EMPTY_NUTRITION_FORM, type NutritionForm } from '@/domain/nutrition/sourceForm';
 import { EMPTY_PATIENT, type Patient } from '@/domain/patient';
 import { DEFAULT_SETTINGS, type UnitSettings } from '@/domain/settings';
@@ -52,6 +52,5 @@ export function hasEntries({ patient, gir, mixer, nutrition }: PersistedState): 
     mixer.currentVolumeMl,
   ];
   const hasRows = gir.otherFluids.length > 0 || nutrition.sources.length > 0;
-  const hasPicks = mixer.pickedPair !== null || mixer.pickedAdditivePct !== null;
-  return fieldTexts.some((text) => text !== '') || hasRows || hasPicks;
+  return fieldTexts.some((text) => text !== '') || hasRows || hasPicks(mixer);
 }

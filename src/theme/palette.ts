@@ -36,7 +36,6 @@ const LIGHT_PALETTE = {
   dangerTrack: '#F5BDB8',
   inverseSurface: '#1F161B',
   onInverseSurface: '#FFFFFF',
-  inverseAccent: '#F2A0C4',
   scrim: '#000000',
 };
 
@@ -81,7 +80,6 @@ const DARK_PALETTE: Palette = {
   dangerTrack: '#66211C',
   inverseSurface: '#F6EFF3',
   onInverseSurface: '#1F161B',
-  inverseAccent: '#851A4D',
   scrim: '#000000',
 };
 

@@ -1,10 +1,14 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from './tokens';
 
+export const PANE_MARGIN = space.xxl;
+export const PANE_GAP = space.xl;
+
 const TWO_PANE_MIN_WIDTH = 768;
 const INPUT_PANE_MIN_WIDTH = 350;
-const INPUT_PANE_WIDTH_RATIO = 0.36;
+const INPUT_PANE_WIDTH_RATIO = 0.385;
 const MAX_FONT_SCALE = 2;
 
 // These thresholds apply to a length divided by fontScale, so large text acts as a small window.
@@ -25,14 +29,21 @@ interface Layout {
   fontScale: number;
 }
 
+/** The inputs pane is never the wider one, so what fits in it also fits in the results pane. */
+function calculateInputPaneWidth(safeWidth: number): number {
+  const panesWidth = safeWidth - 2 * PANE_MARGIN - PANE_GAP;
+  const preferredWidth = Math.max(INPUT_PANE_MIN_WIDTH, panesWidth * INPUT_PANE_WIDTH_RATIO);
+  return Math.round(Math.min(preferredWidth, panesWidth / 2));
+}
+
 /** Derives every responsive decision from the window size and the system text size. */
 export function useLayout(): Layout {
   const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
   const isTwoPane = width >= TWO_PANE_MIN_WIDTH;
-  const cardWidth = isTwoPane
-    ? Math.max(INPUT_PANE_MIN_WIDTH, Math.round(width * INPUT_PANE_WIDTH_RATIO))
-    : width - 2 * space.lg;
+  const safeWidth = width - insets.left - insets.right;
+  const cardWidth = isTwoPane ? calculateInputPaneWidth(safeWidth) : safeWidth - 2 * space.lg;
 
   return {
     isTwoPane,

@@ -51,7 +51,7 @@ it('shows only the most severe warning', async () => {
 it.each([
   ['/mixer', 'Draw up 120 mL of 10% Add 30 mL of 20%'],
   ['/nutrition', '20 kcal/kg/day 10 mL/kg/day'],
-  ['/settings', 'Next or Done saves it'],
+  ['/settings', 'Tap Done to save'],
 ])('shows the status of %s', async (path, expectedText) => {
   await renderApp({
     path,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 
 import { buildAdjustForm, buildGirForm, buildPatient } from '../support/builders';
 import { getField, getOption, getResults, openTab } from '../support/queries';
@@ -7,6 +7,14 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 const WEIGHT_RANGE_ERROR = 'Weight must be 0.3 to 10 kg';
 const TYPING_PAUSE_MS = 800;
+
+function listAnnouncements(): string[] {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } =
+    jest.mocked(AccessibilityInfo);
+  const announceMock =
+    Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility;
+  return announceMock.mock.calls.map(([message]) => message);
+}
 
 describe('typed text', () => {
   it.each(['1.05', '1,2', '.50', '1.2kg'])('stays %j when typed key by key', async (text) => {
@@ -43,6 +51,15 @@ describe('typed text', () => {
 
     expect(getField('Weight')).toHaveProp('selectTextOnFocus', false);
   });
+
+  it('is selected explicitly on iOS, where Next ignores selectTextOnFocus', async () => {
+    await renderApp({ state: { patient: buildPatient('1.2') } });
+
+    fireEvent(getField('Weight'), 'focus');
+
+    const expectedCalls = Platform.select({ ios: [[0, 3]], android: [] });
+    expect(jest.mocked(TextInput.prototype.setSelection).mock.calls).toEqual(expectedCalls);
+  });
 });
 
 describe('a field error', () => {
@@ -51,7 +68,7 @@ describe('a field error', () => {
 
     fireEvent.changeText(getField('Weight'), '1.2.');
 
-    expect(screen.getByText('Enter a number with one decimal point at most')).toBeVisible();
+    expect(screen.getByText('Enter a number with one point or comma at most')).toBeVisible();
   });
 
   it.each([
@@ -112,8 +129,6 @@ describe('a field error', () => {
 
     await user.type(getField('Weight'), 'x');
 
-    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
-      ['Weight: Enter a number, without letters or symbols'],
-    ]);
+    expect(listAnnouncements()).toEqual(['Weight: Enter a number, without letters or symbols']);
   });
 });

@@ -43,7 +43,7 @@ describe('field errors', () => {
       { code: 'concentrationAbove50', minAmount: new Fraction('1.2'), unit: 'mL/h' },
     ],
     [
-      'Target must be between 5% and 10% — choose other bags. No stronger bag is ticked in Settings',
+      'Target must be between 5% and 10% — choose other bags. No bag above the target is ticked in Settings',
       { code: 'targetOutsideBags', lowBagPct: 5, highBagPct: 10, hasStrongerBag: false },
     ],
   ])('include "%s"', (expectedText, error) => {

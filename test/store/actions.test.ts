@@ -46,9 +46,28 @@ describe('startNewBaby', () => {
 
     expect(store.getState()).toMatchObject(FILLED_STATE);
   });
+
+  it('stops offering Undo once the next weight is typed', () => {
+    const store = createFilledStore();
+
+    store.actions.startNewBaby();
+    store.actions.setWeight('3');
+
+    expect(store.getState().toast).toBeNull();
+  });
 });
 
 describe('row actions', () => {
+  it('restore consecutively removed rows with one Undo', () => {
+    const store = createFilledStore();
+
+    store.actions.sources.removeRow(amino.id, 'Amino acids');
+    store.actions.sources.removeRow(lipid.id, 'Lipid');
+    undoLastAction(store);
+
+    expect(store.getState().nutrition.sources).toEqual([amino, lipid, milk]);
+  });
+
   it('restore a removed row at its index, and keep later edits of other rows', () => {
     const store = createFilledStore();
     const editedMilk = { ...milk, amount: '80' };

@@ -1,4 +1,8 @@
+import { TextInput } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// React Native's TextInput mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -10,7 +10,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface WarningListProps {
   warnings: readonly Warning[];
-  /** Announced with the warnings, because a second announcement would interrupt the first. */
+  /** A central route is announced with the warnings, in order of severity. */
   route: Route | null;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { space } from '@/theme/tokens';
@@ -9,6 +9,8 @@ import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
 
 /** From the caret to the bottom of the tallest error: the one with the "Use 0.85 kg" button. */
 const ERROR_CLEARANCE = 72;
+/** On a phone in landscape, more than this share of the height scrolls the field off the top. */
+const MAX_CLEARANCE_RATIO = 0.21;
 
 interface ScrollPaneProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -20,10 +22,12 @@ interface ScrollPaneProps {
 /** A column of cards that scrolls the focused field and its error clear of the keyboard bar. */
 export function ScrollPane({ contentStyle, isFocusable, children }: ScrollPaneProps): ReactElement {
   const { fontScale } = useLayout();
+  const { height } = useWindowDimensions();
+  const clearance = (KEYBOARD_BAR_HEIGHT + ERROR_CLEARANCE) * fontScale;
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={(KEYBOARD_BAR_HEIGHT + ERROR_CLEARANCE) * fontScale}
+      bottomOffset={Math.min(clearance, height * MAX_CLEARANCE_RATIO * fontScale)}
       tabIndex={isFocusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}

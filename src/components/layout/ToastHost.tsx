@@ -13,7 +13,7 @@ const UNDO_TOAST_TIMEOUT_MS = 8000;
 /** Shows the current toast over the header, where it never covers a result. */
 export function ToastHost(): ReactElement {
   const toast = useAppSelector((state) => state.toast);
-  const { dismissToast } = useActions();
+  const { showToast, dismissToast } = useActions();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement {
 
   function handleUndo(): void {
     toast?.onUndo?.();
-    dismissToast();
+    showToast({ text: 'Restored' });
   }
 
   return (

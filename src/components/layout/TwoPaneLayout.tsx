@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme/tokens';
-import { useLayout } from '@/theme/useLayout';
+import { PANE_GAP, PANE_MARGIN, useLayout } from '@/theme/useLayout';
 
 import type { KeyboardBarProps } from './KeyboardBar';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollPane } from './ScrollPane';
 import { StorageBanner } from './StorageBanner';
 
-const PAGE_MARGIN = space.xxl;
-const PANE_PADDING = 10;
+/** Each pane holds half of the gap as padding, so that its scroll view does not clip shadows. */
+const PANE_PADDING = PANE_GAP / 2;
 
 interface TwoPaneLayoutProps {
   header: ReactElement;
@@ -49,8 +49,8 @@ export function TwoPaneLayout({
 }
 
 const styles = StyleSheet.create({
-  fixedHeader: { paddingTop: space.sm, paddingHorizontal: PAGE_MARGIN, paddingBottom: space.lg },
-  panes: { flex: 1, flexDirection: 'row', paddingHorizontal: PAGE_MARGIN - PANE_PADDING },
+  fixedHeader: { paddingTop: space.sm, paddingHorizontal: PANE_MARGIN, paddingBottom: space.lg },
+  panes: { flex: 1, flexDirection: 'row', paddingHorizontal: PANE_MARGIN - PANE_PADDING },
   rightPane: { flex: 1 },
   paneContent: { paddingHorizontal: PANE_PADDING },
   headerlessPaneContent: { paddingTop: space.sm },

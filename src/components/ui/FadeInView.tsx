@@ -1,16 +1,19 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { MOTION_DURATION_MS } from '@/theme/tokens';
+import { useMotionDuration } from '@/theme/useMotionDuration';
+
+const FADE_IN_KEYFRAMES = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 /** A view that fades in when it mounts. A field inside it can take the focus at once. */
 export function FadeInView({ style, ...viewProps }: ViewProps): ReactElement {
-  const opacity = useSharedValue(0);
+  const animationDuration = useMotionDuration();
 
-  useEffect(() => {
-    opacity.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }, [opacity]);
-
-  return <Animated.View style={[style, { opacity }]} {...viewProps} />;
+  return (
+    <Animated.View
+      style={[style, { animationName: FADE_IN_KEYFRAMES, animationDuration }]}
+      {...viewProps}
+    />
+  );
 }

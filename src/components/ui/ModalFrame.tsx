@@ -1,17 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, LogBox, Pressable, StyleSheet, View } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION_DURATION_MS, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
+import { useMotionDuration } from '@/theme/useMotionDuration';
 import { usePalette } from '@/theme/usePalette';
 
 // react-native-modal calls InteractionManager, which works until React Native 0.89 removes it.
 LogBox.ignoreLogs(['InteractionManager has been deprecated']);
-
-/** react-native-modal replaces a duration of 0 with its default. */
-const REDUCED_MOTION_DURATION_MS = 1;
 
 interface ModalFrameProps {
   accessibilityLabel: string;
@@ -35,8 +32,11 @@ export function ModalFrame({
   const palette = usePalette();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : MOTION_DURATION_MS;
+  const durationMs = useMotionDuration();
+  const [isSettled, setIsSettled] = useState(false);
   const isSheet = placement === 'bottom';
+  // While the modal moves, the second half of a double tap would press a different control.
+  const touchStyle = !isSettled && styles.untouchable;
 
   return (
     <ReactNativeModal
@@ -54,7 +54,7 @@ export function ModalFrame({
           aria-hidden
           tabIndex={-1}
           onPress={onRequestClose}
-          style={[styles.backdrop, { backgroundColor: palette.scrim }]}
+          style={[styles.backdrop, touchStyle, { backgroundColor: palette.scrim }]}
         />
       }
       deviceWidth={frame.width}
@@ -62,12 +62,14 @@ export function ModalFrame({
       statusBarTranslucent
       onBackButtonPress={onRequestClose}
       onModalWillShow={() => Keyboard.dismiss()}
+      onModalShow={() => setIsSettled(true)}
+      onModalWillHide={() => setIsSettled(false)}
       onModalHide={onHidden}
       style={[styles.modal, styles[placement], { paddingTop: insets.top + space.lg }]}
     >
       <View
         onAccessibilityEscape={onRequestClose}
-        style={[styles.content, { maxWidth: isSheet ? 560 : 380 }]}
+        style={[styles.content, touchStyle, { maxWidth: isSheet ? 560 : 380 }]}
       >
         {children}
       </View>
@@ -77,6 +79,7 @@ export function ModalFrame({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
   modal: { margin: 0, alignItems: 'center' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: space.xxl, paddingBottom: space.xxxl },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { MOTION_DURATION_MS, radius, space } from '@/theme/tokens';
+import { radius, space } from '@/theme/tokens';
+import { useMotionDuration } from '@/theme/useMotionDuration';
 import { usePalette } from '@/theme/usePalette';
 
 import { AppText } from './AppText';
@@ -21,11 +22,7 @@ interface SwitchRowProps {
 /** A label and a switch that form one touch target and one accessibility element. */
 export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElement {
   const palette = usePalette();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
-    ],
-  }));
+  const transitionDuration = useMotionDuration();
 
   return (
     <Touchable
@@ -45,7 +42,8 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElem
           style={[
             styles.thumb,
             { backgroundColor: value ? palette.onAccent : palette.onHero },
-            thumbPosition,
+            { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] },
+            { transitionProperty: 'transform', transitionDuration },
           ]}
         />
       </View>

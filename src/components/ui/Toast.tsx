@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -7,9 +8,9 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { MOTION_DURATION_MS, radius, shadow, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ToastProps {
@@ -28,19 +29,21 @@ export function Toast({ text, isFailure, onUndo }: ToastProps): ReactElement {
       role="status"
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { backgroundColor: palette.inverseSurface }]}
+      style={[
+        styles.toast,
+        onUndo && styles.toastWithButton,
+        { backgroundColor: palette.inverseSurface },
+      ]}
     >
-      <Icon icon={isFailure ? CircleAlert : Check} color="onInverseSurface" size={20} />
+      {/* Undo leads, so that the second half of a double tap on "New baby" cannot press it. */}
+      {onUndo ? (
+        <ActionButton label="Undo" icon={Undo2} shape="pill" onPress={onUndo} />
+      ) : (
+        <Icon icon={isFailure ? CircleAlert : Check} color="onInverseSurface" size={20} />
+      )}
       <AppText variant="bodyStrong" color="onInverseSurface" style={styles.text}>
         {text}
       </AppText>
-      {onUndo && (
-        <Touchable onPress={onUndo} style={styles.undoButton}>
-          <AppText variant="bodyStrong" color="inverseAccent">
-            Undo
-          </AppText>
-        </Touchable>
-      )}
     </Animated.View>
   );
 }
@@ -58,5 +61,5 @@ const styles = StyleSheet.create({
     boxShadow: shadow.toast,
   },
   text: { flex: 1, paddingVertical: space.sm },
-  undoButton: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.sm },
+  toastWithButton: { paddingLeft: 6, borderRadius: 28 },
 });

@@ -39,6 +39,10 @@ interface AdditiveSelection {
   additivePct: number;
 }
 
+export function hasPicks(form: MixerForm): boolean {
+  return form.pickedPair !== null || form.pickedAdditivePct !== null;
+}
+
 /** Returns the pair that the pickers show and the recipe uses. */
 export function selectStockPair(form: MixerForm, stockBags: readonly number[]): StockPair {
   if (form.pickedPair) return restrictPairToStock(stockBags, form.pickedPair);

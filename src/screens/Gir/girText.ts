@@ -20,13 +20,15 @@ export function formatGirHeadline(result: GirResult): string {
   return `${formatPct(result.concentrationPct)} at ${formatQuantity(result.rateMlH, 'mL/h')}`;
 }
 
-/** Names the other fluids that need a central line. Returns null when none does. */
+/** Names every fluid that needs a central line. Returns null unless an other fluid does. */
 export function describeCentralOtherFluids(
-  { input }: GirResult,
+  { input, concentrationPct }: GirResult,
   limitPct: PeripheralLimitPct,
 ): string | null {
   const names = input.otherFluids.flatMap((fluid, index) =>
     needsCentralLine(fluid.glucosePct, limitPct) ? [formatOtherFluidName(fluid, index)] : [],
   );
+  if (names.length > 0 && needsCentralLine(concentrationPct, limitPct))
+    names.unshift('the main bag');
   return describeCentralFluids(names, limitPct);
 }

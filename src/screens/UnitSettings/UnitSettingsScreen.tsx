@@ -29,7 +29,7 @@ export function UnitSettingsScreen(): ReactElement {
       header={
         <ScreenHeader title="Settings" subtitle="Your unit’s defaults, saved on this device" />
       }
-      keyboardBar={{ text: 'Next or Done saves it' }}
+      keyboardBar={{ text: 'Tap Done to save' }}
     >
       <PeripheralLimitPanel />
       <StockBagsPanel />

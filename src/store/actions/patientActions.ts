@@ -7,7 +7,11 @@ export interface PatientActions {
   startNewBaby: () => void;
 }
 
-export function createPatientActions({ getState, setState }: StateStore): PatientActions {
+export function createPatientActions({
+  getState,
+  setState,
+  subscribe,
+}: StateStore): PatientActions {
   return {
     setWeight: (weightKg) => {
       const nowMs = Date.now();
@@ -20,16 +24,23 @@ export function createPatientActions({ getState, setState }: StateStore): Patien
 
     startNewBaby: () => {
       const { patient, gir, mixer, nutrition } = getState();
+      const toast = {
+        text: 'Cleared for a new baby',
+        onUndo: (): void => setState({ patient, gir, mixer, nutrition }),
+      };
       setState({
         // Copies count as changes, so a slice that was unreadable at launch is overwritten too.
         patient: { ...DEFAULT_STATE.patient },
         gir: { ...DEFAULT_STATE.gir },
         mixer: { ...DEFAULT_STATE.mixer },
         nutrition: { ...DEFAULT_STATE.nutrition },
-        toast: {
-          text: 'Cleared for a new baby',
-          onUndo: () => setState({ patient, gir, mixer, nutrition }),
-        },
+        toast,
+      });
+
+      // The next change ends the offer, because Undo would then discard the new baby's entries.
+      const unsubscribe = subscribe((state) => {
+        unsubscribe();
+        if (state.toast === toast) setState({ toast: null });
       });
     },
   };

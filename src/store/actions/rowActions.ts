@@ -1,4 +1,4 @@
-import type { AppState, StateStore } from '../appState';
+import type { AppState, StateStore, ToastMessage } from '../appState';
 
 export interface RowActions<Row> {
   appendRows: (rows: readonly Row[]) => void;
@@ -15,6 +15,7 @@ export function createRowActions<Row extends { id: string }>(
   setRows: (rows: readonly Row[]) => void,
 ): RowActions<Row> {
   const getRows = (): readonly Row[] => selectRows(getState());
+  let lastRemoval: { toast: ToastMessage; rowCount: number } | undefined;
 
   return {
     appendRows: (rows) => {
@@ -32,12 +33,20 @@ export function createRowActions<Row extends { id: string }>(
       const removedRow = getRows()[index];
       if (!removedRow) return;
 
-      const onUndo = (): void => {
-        const rows = getRows();
-        setRows([...rows.slice(0, index), removedRow, ...rows.slice(index)]);
+      // Consecutive removals share one Undo, because a double tap can remove two rows.
+      const previous = lastRemoval?.toast === getState().toast ? lastRemoval : undefined;
+      const rowCount = (previous?.rowCount ?? 0) + 1;
+      const toast = {
+        text: previous ? `Removed ${rowCount} rows` : `Removed ${rowName}`,
+        onUndo: (): void => {
+          const rows = getRows();
+          setRows([...rows.slice(0, index), removedRow, ...rows.slice(index)]);
+          previous?.toast.onUndo?.();
+        },
       };
+      lastRemoval = { toast, rowCount };
       setRows(getRows().filter((row) => row.id !== id));
-      setState({ toast: { text: `Removed ${rowName}`, onUndo } });
+      setState({ toast });
     },
 
     clearRows: () => {

@@ -1,4 +1,4 @@
-import { restrictPicksToStock } from '@/domain/mixer/mixerForm';
+import { hasPicks, restrictPicksToStock } from '@/domain/mixer/mixerForm';
 import {
   DEFAULT_SETTINGS,
   toggleStockBag,
@@ -35,7 +35,7 @@ export function createSettingsActions({ getState, setState }: StateStore): Setti
       const stockBags = toggleStockBag(settings.stockBags, bagPct);
       setState({
         settings: { ...settings, stockBags },
-        mixer: restrictPicksToStock(mixer, stockBags),
+        mixer: hasPicks(mixer) ? restrictPicksToStock(mixer, stockBags) : mixer,
       });
     },
 

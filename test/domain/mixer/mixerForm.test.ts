@@ -1,8 +1,21 @@
-import { restrictPicksToStock, selectAdditive, selectStockPair } from '@/domain/mixer/mixerForm';
+import {
+  hasPicks,
+  restrictPicksToStock,
+  selectAdditive,
+  selectStockPair,
+} from '@/domain/mixer/mixerForm';
 
 import { buildAdjustForm, buildMakeForm } from '../../support/builders';
 
 const ALL_BAGS = [5, 10, 20, 50];
+
+it.each([
+  [{}, false],
+  [{ pickedAdditivePct: 0 }, true],
+  [{ pickedPair: { lowBagPct: 5, highBagPct: 10 } }, true],
+])('hasPicks for %j is %s', (picks, expected) => {
+  expect(hasPicks(buildMakeForm(picks))).toBe(expected);
+});
 
 describe('selectStockPair', () => {
   it('restricts a picked pair to the current stock', () => {

@@ -113,6 +113,14 @@ describe('other fluids', () => {
     expect(screen.getByText(/^The limit is 20 other fluids/)).toBeVisible();
   });
 
+  it('show the switch off again after the list was empty', async () => {
+    const { user } = await renderGir({ volumeIncludesOtherFluids: true });
+
+    await user.press(getButton('Add other fluid'));
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
   it('take their share of the volume when the switch is on', async () => {
     const { user } = await renderGir({ otherFluids: [buildOtherFluid('0.5', '0')] });
 

@@ -33,9 +33,9 @@ it('qualifies a peripheral route', () => {
   );
 });
 
-it('names an other fluid that needs a central line', () => {
+it('names the main bag too when it and an other fluid need a central line', () => {
   expect(listSummaryLines({ otherFluids: [buildOtherFluid('0.1', '20', 'Dopamine')] })).toContain(
-    'Glucose in Dopamine is above the 12.5% peripheral limit',
+    'Glucose in the main bag and Dopamine is above the 12.5% peripheral limit',
   );
 });
 

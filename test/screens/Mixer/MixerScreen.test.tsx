@@ -49,6 +49,15 @@ describe('the stock pickers', () => {
   });
 });
 
+it('does not reselect an additive that stopped being offered', async () => {
+  const { user } = await renderMixer(buildAdjustForm({ pickedAdditivePct: 20 }));
+
+  await replaceText(user, 'Current strength', '25');
+  await replaceText(user, 'Current strength', '10');
+
+  expect(getOption('Additive', '50%')).toBeChecked();
+});
+
 describe('the result', () => {
   it.each([
     ['10% is a stock bag. No mixing needed', buildMakeForm({ targetPct: '10' })],

@@ -124,6 +124,15 @@ describe('the modals', () => {
     expect(screen.queryByText(modalText)).toBeNull();
   });
 
+  it('ignore a press while they open', async () => {
+    const { user } = await renderNutrition([]);
+
+    await user.press(getButton('Add source'));
+    await pressAndWaitForModal(user, 'Amino acids');
+
+    expect(screen.getByText(EMPTY_STATE_TITLE)).toBeOnTheScreen();
+  });
+
   it('keep the sources when "Clear all" is cancelled', async () => {
     const { user } = await renderNutrition([lipid]);
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildPatient, buildSettings, buildSource } from '../../support/builders';
 import {
@@ -47,6 +48,24 @@ describe('a numeric setting', () => {
     await user.press(getButton('Breast milk'));
 
     expect(screen.getByText('67.5 kcal, 7.3 g carbohydrate per 100 mL')).toBeVisible();
+  });
+
+  it('is saved when the keyboard hides without a blur', async () => {
+    const { user } = await renderSettings();
+
+    await user.type(getField('Energy'), '.5', { skipBlur: true });
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+    expect(screen.getByText('67.5 kcal, 7.3 g carbohydrate per 100 mL')).toBeVisible();
+  });
+
+  it('keeps its error in view when its row collapses', async () => {
+    const { user } = await renderSettings();
+
+    await replaceText(user, 'Protein', '15');
+    await user.press(getButton('Breast milk'));
+
+    expect(screen.getByText(/Still using 1.3 g\/100 mL$/)).toBeVisible();
   });
 
   it('is not saved while half-typed, even when the app is closed', async () => {

@@ -1,11 +1,20 @@
 import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/textStyles';
 import { radius, size, space } from '@/theme/tokens';
 import { ColorSchemeContext, usePalette } from '@/theme/usePalette';
 
 interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  value: string;
   variant: TextVariant;
   isInvalid?: boolean;
   suffix?: ReactNode;
@@ -33,6 +42,20 @@ export function InputBox({
     borderWidth: isInvalid || isFocused ? 2 : 1,
   };
 
+  function focusInput(): void {
+    // Android's back button hides the keyboard without a blur, and focus() then does nothing.
+    if (isFocused) KeyboardController.setFocusTo('current');
+    else inputRef.current?.focus();
+  }
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    // iOS applies selectTextOnFocus only to a focus() call, so not when Next moves the focus.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, inputProps.value.length);
+    }
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
     onBlur?.();
@@ -42,7 +65,7 @@ export function InputBox({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={() => inputRef.current?.focus()}
+      onPress={focusInput}
       style={[styles.box, { backgroundColor: isInvalid ? palette.dangerContainer : palette.field }]}
     >
       {/* An overlay, so that a change of border width does not move the text. */}
@@ -56,7 +79,7 @@ export function InputBox({
         maxFontSizeMultiplier={maxScale}
         cursorColor={palette.accent}
         placeholderTextColor={palette.onSurfaceVariant}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, textStyle, { color: palette.onSurface }, style]}
         {...inputProps}
@@ -81,7 +104,6 @@ const styles = StyleSheet.create({
   outline: { position: 'absolute', inset: 0, borderRadius: radius.field, pointerEvents: 'none' },
   input: {
     flexGrow: 1,
-    width: 0,
     maxWidth: '100%',
     padding: 0,
     outlineStyle: 'solid',

@@ -82,7 +82,7 @@ export function NumberInput({
       onChangeText={handleChangeText}
       onBlur={handleBlur}
       // The unit wraps under the number when the two do not fit on one line.
-      style={{ flexBasis: textWidth }}
+      style={{ width: textWidth }}
       suffix={
         <AppText aria-hidden variant="label" color="onSurfaceVariant">
           {unit}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Polygon, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,8 @@ import type { GirResult } from '@/domain/gir/girResult';
 import { isHighGir } from '@/domain/glucose';
 import { HIGH_GIR_MG_KG_MIN } from '@/domain/limits';
 import { appendUnit, NO_FIGURE } from '@/format/figures';
-import { MOTION_DURATION_MS, space } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
+import { useMotionDuration } from '@/theme/useMotionDuration';
 import { usePalette } from '@/theme/usePalette';
 
 import { formatGir } from '../girText';
@@ -30,11 +31,13 @@ function convertToPosition(girMgKgMin: number): `${number}%` {
 /** Shows the GIR on a bar whose last section is above the warning threshold. */
 export function GirScale({ result }: GirScaleProps): ReactElement {
   const palette = usePalette();
+  const transitionDuration = useMotionDuration();
   const color = result && isHighGir(result.girMgKgMin) ? palette.danger : palette.accent;
-  const position = convertToPosition(result ? result.girMgKgMin.valueOf() : 0);
-  const animatedWidth = useAnimatedStyle(() => ({
-    width: withTiming(position, { duration: MOTION_DURATION_MS }),
-  }));
+  const animatedWidth = {
+    width: convertToPosition(result ? result.girMgKgMin.valueOf() : 0),
+    transitionProperty: 'width',
+    transitionDuration,
+  } as const;
 
   return (
     <Panel accessible style={styles.panel}>

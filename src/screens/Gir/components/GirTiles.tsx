@@ -61,11 +61,7 @@ function Tile({ icon, label, value, unit, isApproximate }: TileProps): ReactElem
 /** The four supporting figures, in as many columns as fit: one, two or four. */
 export function GirTiles({ result }: GirTilesProps): ReactElement {
   const { isNarrow, fontScale } = useLayout();
-  const pairStyle = [
-    styles.pair,
-    !isNarrow && styles.row,
-    { flexBasis: PAIR_MIN_WIDTH * fontScale },
-  ];
+  const pairStyle = [styles.pair, !isNarrow && styles.row, { width: PAIR_MIN_WIDTH * fontScale }];
 
   return (
     <View style={[styles.row, styles.grid]}>

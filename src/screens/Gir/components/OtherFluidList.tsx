@@ -25,6 +25,8 @@ export function OtherFluidList(): ReactElement {
   function addFluid(): void {
     const fluid = createOtherFluid(nanoid());
     setAddedId(fluid.id);
+    // The switch was hidden, so it reappears in its default position.
+    if (fluids.length === 0) updateGir({ volumeIncludesOtherFluids: false });
     otherFluids.appendRows([fluid]);
   }
 

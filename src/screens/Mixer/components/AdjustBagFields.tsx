@@ -22,6 +22,11 @@ export function AdjustBagFields({ form, errors, targetField }: AdjustBagFieldsPr
   const { updateMixer } = useActions();
   const { options, additivePct } = selectAdditive(form, stockBags);
 
+  function discardUnavailablePick(): void {
+    if (form.pickedAdditivePct !== null && form.pickedAdditivePct !== additivePct)
+      updateMixer({ pickedAdditivePct: null });
+  }
+
   return (
     <>
       <NumberFieldPair
@@ -31,6 +36,7 @@ export function AdjustBagFields({ form, errors, targetField }: AdjustBagFieldsPr
           text: form.currentPct,
           error: describeFieldError(errors?.currentPct),
           onChangeText: (currentPct) => updateMixer({ currentPct }),
+          onBlur: discardUnavailablePick,
         }}
         second={{
           label: 'Current volume',

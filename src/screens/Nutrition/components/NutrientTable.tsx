@@ -117,8 +117,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  name: { flex: 1.9, alignSelf: 'center' },
+  name: { flexGrow: 6, width: 100, alignSelf: 'center' },
   fullWidthName: { width: '100%' },
-  cell: { flex: 1, minWidth: 76, textAlign: 'right' },
+  cell: { flexGrow: 1, width: 76, textAlign: 'right' },
   figure: { paddingVertical: 5 },
 });

@@ -61,10 +61,12 @@ function MenuItem({ disabled, onPress, ...rowProps }: MenuItemProps): ReactEleme
 
 function GirMenuItem({ onSelect }: SourceMenuProps): ReactElement | null {
   const result = useGirOutcome().value;
-  const sourceCount = useAppSelector((state) => state.nutrition.sources.length);
+  const sources = useAppSelector((state) => state.nutrition.sources);
   if (!result) return null;
 
-  const exceedsLimit = sourceCount + 1 + result.input.otherFluids.length > MAX_SOURCE_COUNT;
+  const exceedsLimit = sources.length + 1 + result.input.otherFluids.length > MAX_SOURCE_COUNT;
+  const hasIvGlucose = sources.some((source) => source.type === 'ivGlucose');
+  const duplicateNote = hasIvGlucose ? ', on top of the IV glucose already listed' : '';
   return (
     <MenuItem
       icon={Import}
@@ -72,7 +74,7 @@ function GirMenuItem({ onSelect }: SourceMenuProps): ReactElement | null {
       subtitle={
         exceedsLimit
           ? `This would pass the limit of ${MAX_SOURCE_COUNT} sources`
-          : describeGirInfusion(result)
+          : `${describeGirInfusion(result)}${duplicateNote}`
       }
       disabled={exceedsLimit}
       onPress={() => onSelect(convertGirToSources(result, nanoid))}

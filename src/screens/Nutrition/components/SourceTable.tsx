@@ -65,24 +65,28 @@ const TableRow = memo(function TableRow({
       accessible
       role="group"
       aria-label={`${name}: ${description}`}
-      style={[styles.row, styles.ruledRow, { borderColor: palette.outline }]}
+      style={[
+        styles.section,
+        !isStacked && styles.row,
+        styles.rule,
+        { borderColor: palette.outline },
+      ]}
     >
-      <AppText
-        variant={isTotal ? 'badge' : 'label'}
-        style={isStacked ? styles.stackedName : styles.name}
-      >
+      <AppText variant={isTotal ? 'badge' : 'label'} style={!isStacked && styles.inlineName}>
         {name}
       </AppText>
-      {COLUMNS.map(({ key }) => (
-        <FigureText
-          key={key}
-          variant={isTotal ? 'cellStrong' : 'cell'}
-          unitVariant="columnNote"
-          figure={figures[key]}
-          isQualifierAbove
-          style={styles.cell}
-        />
-      ))}
+      <View style={[styles.row, !isStacked && styles.inlineCells]}>
+        {COLUMNS.map(({ key }) => (
+          <FigureText
+            key={key}
+            variant={isTotal ? 'cellStrong' : 'cell'}
+            unitVariant="columnNote"
+            figure={figures[key]}
+            isQualifierAbove
+            style={styles.cell}
+          />
+        ))}
+      </View>
     </View>
   );
 });
@@ -100,7 +104,7 @@ export function SourceTable({ totals }: SourceTableProps): ReactElement {
 
   return (
     <Panel>
-      <View style={[styles.row, styles.heading]}>
+      <View style={[styles.section, styles.heading]}>
         <AppText role="heading" variant="rowTitle">
           By source
         </AppText>
@@ -108,8 +112,8 @@ export function SourceTable({ totals }: SourceTableProps): ReactElement {
           per kg per day
         </AppText>
       </View>
-      <View aria-hidden style={styles.row}>
-        {!isStacked && <View style={styles.name} />}
+      <View aria-hidden style={[styles.section, styles.row]}>
+        {!isStacked && <View style={styles.inlineName} />}
         {COLUMNS.map(({ key, title, unit }) => (
           <AppText
             key={key}
@@ -128,22 +132,18 @@ export function SourceTable({ totals }: SourceTableProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
+  section: { rowGap: space.xs, paddingHorizontal: space.lg, paddingVertical: 9 },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  rule: { borderTopWidth: 1 },
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    rowGap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: 9,
-  },
-  ruledRow: { borderTopWidth: 1 },
-  heading: {
     alignItems: 'baseline',
     justifyContent: 'space-between',
     paddingTop: 14,
     paddingBottom: 0,
   },
-  name: { flex: 2 },
-  stackedName: { width: '100%' },
+  inlineName: { flexGrow: 2, width: 0 },
+  inlineCells: { flexGrow: COLUMNS.length, width: 0, alignSelf: 'center' },
   cell: { flex: 1, textAlign: 'right' },
 });

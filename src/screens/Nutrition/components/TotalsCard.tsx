@@ -23,7 +23,9 @@ export function TotalsCard({ totals, centralSourcesText }: TotalsCardProps): Rea
         icon={Droplets}
         text={`Fluids ${formatQuantity(total.fluidMlKgDay, 'mL/kg/day')}`}
       />
-      {hasFeeds && <ResultFact icon={Milk} text={`${formatQuantity(feedSharePct, '%')} feeds`} />}
+      {hasFeeds && (
+        <ResultFact icon={Milk} text={`Feeds ${formatQuantity(feedSharePct, '%')} of fluid`} />
+      )}
       {centralSourcesText !== null && (
         <ResultFact icon={SEVERITY_ICONS.caution} text={centralSourcesText} />
       )}

@@ -49,14 +49,17 @@ export function FeedValuesRow({
   const protein = useFeedField(feedType, 'proteinPer100', isExpanded);
   const fat = useFeedField(feedType, 'fatPer100', isExpanded);
 
+  const savedValues = `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate`;
+  const invalidField = [energy, carbohydrate, protein, fat].find((field) => field.error);
+  const hiddenError = isExpanded ? undefined : invalidField?.error?.text;
+
   return (
     <>
       <DisclosureRow
         {...SOURCE_ICONS[feedType]}
         title={SOURCE_TYPE_NAMES[feedType]}
-        subtitle={appendPer100Ml(
-          `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate`,
-        )}
+        subtitle={hiddenError ?? appendPer100Ml(savedValues)}
+        subtitleColor={hiddenError ? 'danger' : 'onSurfaceVariant'}
         isExpanded={isExpanded}
         onPress={onToggle}
       />

@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { NumberInputProps } from '@/components/ui/field/NumberInput';
 import type { ErrorMessage } from '@/components/ui/field/useVisibleError';
@@ -43,10 +44,12 @@ export function useSettingDraft({
     if (parsed.ok && parsed.value !== savedText) onSave(parsed.value);
   }
 
-  // A native input that is unmounted or detached does not always report a blur.
-  const saveHiddenDraft = useEffectEvent(saveDraft);
+  // Editing can end without a blur: the input unmounts, or Android's back button hides the keyboard.
+  const endEditing = useEffectEvent(saveDraft);
   useEffect(() => {
-    if (!isEditable) saveHiddenDraft();
+    if (!isEditable) endEditing();
+    const subscription = Keyboard.addListener('keyboardDidHide', () => endEditing());
+    return () => subscription.remove();
   }, [isEditable]);
 
   return {
