@@ -12,6 +12,7 @@ const INPUT_PANE_WIDTH_RATIO = 0.385;
 const MAX_FONT_SCALE = 2;
 
 // These thresholds apply to a length divided by fontScale, so large text acts as a small window.
+const STACKED_TABLE_BELOW_WIDTH = 340;
 const NARROW_BELOW_WIDTH = 320;
 const VERY_NARROW_BELOW_WIDTH = 275;
 const SHORT_BELOW_HEIGHT = 700;
@@ -20,6 +21,8 @@ interface Layout {
   isTwoPane: boolean;
   /** The width of a card in the inputs pane. */
   cardWidth: number;
+  /** A row's heading does not fit beside five columns. */
+  isTableStacked: boolean;
   /** Two fields or two buttons do not fit side by side. */
   isNarrow: boolean;
   /** The options of a segmented control do not fit side by side. */
@@ -48,6 +51,7 @@ export function useLayout(): Layout {
   return {
     isTwoPane,
     cardWidth,
+    isTableStacked: cardWidth / fontScale < STACKED_TABLE_BELOW_WIDTH,
     isNarrow: cardWidth / fontScale < NARROW_BELOW_WIDTH,
     isVeryNarrow: cardWidth / fontScale < VERY_NARROW_BELOW_WIDTH,
     isShort: height / fontScale < SHORT_BELOW_HEIGHT,

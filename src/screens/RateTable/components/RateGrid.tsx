@@ -51,14 +51,14 @@ function ColumnHeading({
 
 /** The rate table, and the key to its high-GIR marker. */
 export function RateGrid({ table }: RateGridProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isTableStacked } = useLayout();
   const hasHighCell = table.rows.some((row) => row.cells.some((cell) => cell.isHigh));
 
   return (
     <>
       <Panel>
         <View style={gridStyles.row}>
-          {!isNarrow && (
+          {!isTableStacked && (
             <View style={gridStyles.rateColumn}>
               <AppText variant="cellStrong">Rate</AppText>
             </View>

@@ -59,7 +59,7 @@ function RateCell({
 /** One rate, and the GIR that each strength gives at it. In a narrow layout the rate goes on top. */
 export function RateRow({ row }: RateRowProps): ReactElement {
   const palette = usePalette();
-  const { isNarrow } = useLayout();
+  const { isTableStacked } = useLayout();
   const rate = formatQuantity(row.rateMlH, 'mL/h');
   const volume = formatQuantity(row.volumeMlKgDay, 'mL/kg/day');
   const rowName = row.isCurrent ? `${rate}, ${volume}, current rate` : `${rate}, ${volume}`;
@@ -71,13 +71,13 @@ export function RateRow({ row }: RateRowProps): ReactElement {
       aria-label={`${rowName}: ${row.cells.map(describeCell).join(', ')}`}
       style={[
         styles.row,
-        !isNarrow && gridStyles.row,
+        !isTableStacked && gridStyles.row,
         { borderColor: palette.outline },
         row.isCurrent && { backgroundColor: palette.accentContainer },
       ]}
     >
-      <View style={isNarrow ? styles.rateLine : gridStyles.rateColumn}>
-        <AppText variant={row.isCurrent || isNarrow ? 'cellStrong' : 'cell'}>{rate}</AppText>
+      <View style={isTableStacked ? styles.rateLine : gridStyles.rateColumn}>
+        <AppText variant={row.isCurrent || isTableStacked ? 'cellStrong' : 'cell'}>{rate}</AppText>
         <AppText variant="columnNote" color="onSurfaceVariant">
           {volume}
         </AppText>

@@ -8,7 +8,7 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { NumberFieldPair } from '@/components/ui/field/NumberFieldPair';
 import type { NumberInputProps } from '@/components/ui/field/NumberInput';
 import type { FeedValues, PresetFeedType } from '@/domain/settings';
-import { appendPer100Ml, formatExactQuantity } from '@/format/figures';
+import { formatExactQuantity, NO_BREAK_SPACE } from '@/format/figures';
 import { SOURCE_TYPE_NAMES } from '@/format/rowNames';
 import { useActions, useAppSelector } from '@/store/StoreContext';
 import { space } from '@/theme/tokens';
@@ -49,7 +49,7 @@ export function FeedValuesRow({
   const protein = useFeedField(feedType, 'proteinPer100', isExpanded);
   const fat = useFeedField(feedType, 'fatPer100', isExpanded);
 
-  const savedValues = `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate`;
+  const savedValues = `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate per 100${NO_BREAK_SPACE}mL`;
   const invalidField = [energy, carbohydrate, protein, fat].find((field) => field.error);
   const hiddenError = isExpanded ? undefined : invalidField?.error?.text;
 
@@ -58,7 +58,7 @@ export function FeedValuesRow({
       <DisclosureRow
         {...SOURCE_ICONS[feedType]}
         title={SOURCE_TYPE_NAMES[feedType]}
-        subtitle={hiddenError ?? appendPer100Ml(savedValues)}
+        subtitle={hiddenError ?? savedValues}
         subtitleColor={hiddenError ? 'danger' : 'onSurfaceVariant'}
         isExpanded={isExpanded}
         onPress={onToggle}
