@@ -22,7 +22,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: { command: `sirv build/web --single --quiet --port ${PORT}`, port: PORT },
+  webServer: { command: `sirv build/web --dev --single --quiet --port ${PORT}`, port: PORT },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },

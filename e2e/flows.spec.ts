@@ -102,6 +102,22 @@ test('copies the totals of a feed, typed into the field that its new row focuses
   expect(await copySummary(page)).toContain('Energy: 40.2 kcal/kg/day');
 });
 
+for (const viewport of [
+  { width: 412, height: 915 },
+  { width: 915, height: 412 },
+]) {
+  test(`stays cleared after a double tap on "New baby" at ${viewport.width} pt`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await launchApp(page, { state: { patient } });
+
+    await getButton(page, 'New baby').dblclick({ delay: 100 });
+
+    await expect(getField(page, 'Weight')).toHaveValue('');
+  });
+}
+
 test.describe('a swipe on a source', () => {
   const sources = [buildSource('amino', '20'), buildSource('lipid', '10')];
 

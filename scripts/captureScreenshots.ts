@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { test } from '../e2e/support/app';
 import { DEVICES, SCENES, showScene } from '../e2e/support/scenes';
 
-const RESIZE_TIMEOUT_MS = 200;
+const RESIZE_DELAY_MS = 200;
 
 const README_IMAGES = [
   { name: 'gir', scene: SCENES['gir-result'], device: DEVICES.phone, colorScheme: 'light' },
@@ -36,7 +36,7 @@ async function expandViewport(
     return Math.max(...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
   });
   await page.setViewportSize({ width, height: height + hiddenHeight });
-  await page.waitForTimeout(RESIZE_TIMEOUT_MS);
+  await page.waitForTimeout(RESIZE_DELAY_MS);
 }
 
 test.describe('README', () => {

@@ -120,7 +120,7 @@ it('9: adds 2 g/kg/day of IV lipid and 20 kcal/kg/day for 10 mL/kg/day of 20% li
   expect(total.kcalKgDay.toString()).toBe('60.2');
 });
 
-it('10: calculates GIR and Nutrition from the one stored weight', async () => {
+it('10: stores one weight, which both the GIR and the Nutrition calculation accept', async () => {
   const items = buildStorageItems({ gir: buildGirForm(), nutrition: { sources: [breastMilk] } });
   const store = await hydrateStore(createMemoryStorage(items));
 

@@ -14,14 +14,14 @@ import {
 } from '../../test/support/builders';
 
 /** One state of one screen. */
-export interface Scene extends LaunchOptions {
+interface Scene extends LaunchOptions {
   /** The label of a button to press after launch. */
   buttonLabel?: string;
   /** A field to fill and leave after launch. */
   entry?: { label: string; text: string };
 }
 
-export interface Device {
+interface Device {
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
 }
@@ -33,7 +33,7 @@ export const DEVICES = {
   landscapeTablet: { viewport: { width: 1112, height: 834 }, insets: { top: 24, bottom: 20 } },
 } satisfies Record<string, Device>;
 
-const ANIMATION_TIMEOUT_MS = 400;
+const ANIMATION_DELAY_MS = 400;
 const LONG_NAME = 'Dopamine 30 mg/kg in 50 mL, UVC lumen 2b';
 
 const patient = buildPatient('1');
@@ -205,5 +205,5 @@ export async function showScene(page: Page, scene: Scene, device: Device): Promi
     await getField(page, scene.entry.label).fill(scene.entry.text);
     await getField(page, scene.entry.label).blur();
   }
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
 }

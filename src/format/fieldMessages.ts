@@ -23,7 +23,7 @@ const INVALID_NUMBER_MESSAGES: Record<InvalidNumberCause, string> = {
   tooLong: `Enter a number of ${MAX_NUMBER_LENGTH} characters at most`,
 };
 
-function appendSettingsPointer(message: string, hasStrongerBag: boolean): string {
+function appendSettingsHint(message: string, hasStrongerBag: boolean): string {
   return hasStrongerBag ? message : `${message}. No bag above the target is ticked in Settings`;
 }
 
@@ -63,14 +63,14 @@ function formatErrorText(error: FieldError): string {
     case 'targetIsZero':
       return 'Target must be above 0%';
     case 'targetOutsideBags':
-      return appendSettingsPointer(
+      return appendSettingsHint(
         `Target must be between ${formatPct(error.lowBagPct)} and ${formatPct(error.highBagPct)} — choose other bags`,
         error.hasStrongerBag,
       );
     case 'targetNeedsWater':
       return 'A weaker target needs sterile water';
     case 'targetNeedsStrongerAdditive':
-      return appendSettingsPointer(
+      return appendSettingsHint(
         'This target needs a stronger stock bag as the additive',
         error.hasStrongerBag,
       );

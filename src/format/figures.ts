@@ -49,13 +49,18 @@ export function formatPct(value: Fraction | number | string): string {
   return formatExactQuantity(value, '%');
 }
 
+/** Formats a bag and its pump rate: "14.4% at 2.5 mL/h". */
+export function formatInfusion(concentrationPct: Fraction, rateMlH: Fraction): string {
+  return `${formatPct(concentrationPct)} at ${formatQuantity(rateMlH, 'mL/h')}`;
+}
+
 /** Echoes a volume as it was typed: "60 mL/kg/day" or "5 mL every 2 h". */
 export function formatVolumeEntry(volume: VolumeEntry): string {
   if (volume.unit !== 'mL/feed') return formatExactQuantity(volume.amount, volume.unit);
   return `${formatExactQuantity(volume.amount, 'mL')} every ${formatExactQuantity(volume.intervalH, 'h')}`;
 }
 
-/** Marks an estimate on screen. A summary is ASCII, so it uses a word. */
+/** Marks an estimate. The no-break space keeps "≈" full size, so it is not read as a minus sign. */
 export function markApproximate(figure: string): string {
   return `≈${NO_BREAK_SPACE}${figure}`;
 }

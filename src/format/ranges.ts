@@ -3,7 +3,7 @@ import type { Unit } from '@/domain/precision';
 
 import { formatExact, formatExactQuantity } from './figures';
 
-export const QUANTITY_LABELS: Record<Quantity, { name: string; unit: Unit }> = {
+export const QUANTITY_LABELS = {
   weightKg: { name: 'Weight', unit: 'kg' },
   targetGir: { name: 'Target GIR', unit: 'mg/kg/min' },
   concentrationPct: { name: 'Concentration', unit: '%' },
@@ -15,7 +15,7 @@ export const QUANTITY_LABELS: Record<Quantity, { name: string; unit: Unit }> = {
   lipidPct: { name: 'Lipid emulsion', unit: '%' },
   aminoGPer100: { name: 'Amino acids', unit: 'g/100 mL' },
   pnAminoGPer100: { name: 'Amino acids', unit: 'g/100 mL' },
-};
+} as const satisfies Record<Quantity, { name: string; unit: Unit }>;
 
 /** Formats the absolute range of `quantity`: "0.3 to 10 kg". */
 export function formatRange(quantity: Quantity): string {

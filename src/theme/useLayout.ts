@@ -21,7 +21,7 @@ interface Layout {
   isTwoPane: boolean;
   /** The width of a card in the inputs pane. */
   cardWidth: number;
-  /** A row's heading does not fit beside five columns. */
+  /** A row's heading does not fit beside five columns, even across the whole window. */
   isTableStacked: boolean;
   /** Two fields or two buttons do not fit side by side. */
   isNarrow: boolean;
@@ -39,19 +39,20 @@ function calculateInputPaneWidth(safeWidth: number): number {
   return Math.round(Math.min(preferredWidth, panesWidth / 2));
 }
 
-/** Derives every responsive decision from the window size and the system text size. */
+/** Derives the responsive breakpoints from the window size and the system text size. */
 export function useLayout(): Layout {
   const { width, height, fontScale: systemFontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
   const isTwoPane = width >= TWO_PANE_MIN_WIDTH;
   const safeWidth = width - insets.left - insets.right;
-  const cardWidth = isTwoPane ? calculateInputPaneWidth(safeWidth) : safeWidth - 2 * space.lg;
+  const singlePaneWidth = safeWidth - 2 * space.lg;
+  const cardWidth = isTwoPane ? calculateInputPaneWidth(safeWidth) : singlePaneWidth;
 
   return {
     isTwoPane,
     cardWidth,
-    isTableStacked: cardWidth / fontScale < STACKED_TABLE_BELOW_WIDTH,
+    isTableStacked: singlePaneWidth / fontScale < STACKED_TABLE_BELOW_WIDTH,
     isNarrow: cardWidth / fontScale < NARROW_BELOW_WIDTH,
     isVeryNarrow: cardWidth / fontScale < VERY_NARROW_BELOW_WIDTH,
     isShort: height / fontScale < SHORT_BELOW_HEIGHT,

@@ -68,28 +68,3 @@ describe('the age of the weight', () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 });
-
-describe('"New baby"', () => {
-  it('is hidden while there is nothing to clear', async () => {
-    await renderApp();
-
-    expect(screen.queryByRole('button', { name: 'New baby' })).toBeNull();
-  });
-
-  it('clears the entries', async () => {
-    const { user } = await renderApp({ state: { ...OLD_WEIGHT, gir: buildGirForm() } });
-
-    await user.press(getButton('New baby'));
-
-    expect(screen.getByText('Enter weight, volume and target GIR')).toBeVisible();
-  });
-
-  it('is reverted by Undo', async () => {
-    const { user } = await renderApp({ state: { ...OLD_WEIGHT, gir: buildGirForm() } });
-
-    await user.press(getButton('New baby'));
-    await user.press(getButton('Undo'));
-
-    expect(screen.getByText('14.4% glucose')).toBeVisible();
-  });
-});

@@ -89,6 +89,15 @@ describe('row actions', () => {
     expect(store.getState().nutrition.sources).toEqual([amino, lipid, milk]);
   });
 
+  it('restore cleared rows with Undo', () => {
+    const store = createFilledStore();
+
+    store.actions.sources.clearRows();
+    undoLastAction(store);
+
+    expect(store.getState().nutrition.sources).toEqual([amino, lipid, milk]);
+  });
+
   it('cancel a pending Undo when a row is appended', () => {
     const store = createFilledStore();
 

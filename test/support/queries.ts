@@ -45,8 +45,8 @@ export async function waitForModal(): Promise<void> {
 /** Presses a button that opens or closes a modal. */
 export async function pressAndWaitForModal(user: User, label: string): Promise<void> {
   // A dialog's button follows the button of the same name that opened it.
-  const [button] = screen.getAllByRole('button', { name: new RegExp(`^${label}`) }).reverse();
-  await user.press(button);
+  const buttons = screen.getAllByRole('button', { name: new RegExp(`^${label}`) });
+  await user.press(buttons.at(-1)!);
   await waitForModal();
 }
 

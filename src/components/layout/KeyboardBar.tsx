@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  status: { flex: 1 },
+  status: { flexGrow: 1, width: 0 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: 6 },
 });

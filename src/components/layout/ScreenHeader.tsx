@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   stack: { alignItems: 'flex-start' },
   heading: { alignSelf: 'stretch', gap: space.md },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, width: 0 },
 });

@@ -9,8 +9,8 @@ import { KEYBOARD_BAR_HEIGHT } from './KeyboardBar';
 
 /** From the caret to the bottom of the tallest error: the one with the "Use 0.85 kg" button. */
 const ERROR_CLEARANCE = 72;
-/** On a phone in landscape, more than this share of the height scrolls the field off the top. */
-const MAX_CLEARANCE_RATIO = 0.21;
+/** In a lower window (a phone in landscape), ERROR_CLEARANCE scrolls the field off the top. */
+const ERROR_CLEARANCE_MIN_HEIGHT = 500;
 
 interface ScrollPaneProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -23,11 +23,11 @@ interface ScrollPaneProps {
 export function ScrollPane({ contentStyle, isFocusable, children }: ScrollPaneProps): ReactElement {
   const { fontScale } = useLayout();
   const { height } = useWindowDimensions();
-  const clearance = (KEYBOARD_BAR_HEIGHT + ERROR_CLEARANCE) * fontScale;
+  const clearance = height < ERROR_CLEARANCE_MIN_HEIGHT ? space.lg : ERROR_CLEARANCE;
 
   return (
     <KeyboardAwareScrollView
-      bottomOffset={Math.min(clearance, height * MAX_CLEARANCE_RATIO * fontScale)}
+      bottomOffset={(KEYBOARD_BAR_HEIGHT + clearance) * fontScale}
       tabIndex={isFocusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}

@@ -4,17 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActions, useAppSelector } from '@/store/StoreContext';
 import { space } from '@/theme/tokens';
+import { PANE_MARGIN, useLayout } from '@/theme/useLayout';
 
 import { Toast } from '../ui/Toast';
 
 const TOAST_TIMEOUT_MS = 2500;
 const UNDO_TOAST_TIMEOUT_MS = 8000;
 
-/** Shows the current toast over the header, where it never covers a result. */
+/** Shows the current toast over the title, at the top of the inputs pane. */
 export function ToastHost(): ReactElement {
   const toast = useAppSelector((state) => state.toast);
   const { showToast, dismissToast } = useActions();
   const insets = useSafeAreaInsets();
+  const { isTwoPane, cardWidth } = useLayout();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -26,13 +28,19 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timeoutId);
   }, [toast, dismissToast]);
 
+  const position = {
+    top: insets.top + (isTwoPane ? space.sm : 2),
+    left: insets.left + (isTwoPane ? PANE_MARGIN : space.lg),
+    width: cardWidth,
+  };
+
   function handleUndo(): void {
     toast?.onUndo?.();
     showToast({ text: 'Restored' });
   }
 
   return (
-    <View style={[styles.host, { top: insets.top + 2 }]}>
+    <View style={[styles.host, position]}>
       {toast && <Toast {...toast} onUndo={toast.onUndo && handleUndo} />}
     </View>
   );
@@ -41,9 +49,6 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    right: space.lg,
-    left: space.lg,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
 });

@@ -24,5 +24,5 @@ export function ButtonPair({ children: [first, second] }: ButtonPairProps): Reac
 const styles = StyleSheet.create({
   pair: { gap: space.sm },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, width: 0 },
 });

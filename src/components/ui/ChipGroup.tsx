@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.field,
   },
-  equalWidth: { flexBasis: 0 },
+  equalWidth: { width: 0 },
   contentWidth: { minWidth: '45%', paddingHorizontal: space.sm },
 });

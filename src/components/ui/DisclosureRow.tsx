@@ -4,31 +4,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
-import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable } from './Touchable';
+import { PressableListRow, type PressableListRowProps } from './PressableListRow';
 
-interface DisclosureRowProps extends Omit<ListRowProps, 'trailing'> {
-  /** Omitted when the row opens another screen. */
-  isExpanded?: boolean;
-  onPress: () => void;
-}
+/** A list row with a chevron. It expands a section or, without isExpanded, opens a screen. */
+export function DisclosureRow(rowProps: Omit<PressableListRowProps, 'trailing'>): ReactElement {
+  const toggleIcon = rowProps.isExpanded ? ChevronUp : ChevronDown;
+  const icon = rowProps.isExpanded === undefined ? ChevronRight : toggleIcon;
 
-/** A list row that expands a section or opens a screen. */
-export function DisclosureRow({
-  isExpanded,
-  onPress,
-  ...rowProps
-}: DisclosureRowProps): ReactElement {
-  const toggleIcon = isExpanded ? ChevronUp : ChevronDown;
-  const icon = isExpanded === undefined ? ChevronRight : toggleIcon;
-
-  return (
-    <Touchable
-      aria-label={`${rowProps.title}, ${rowProps.subtitle}`}
-      aria-expanded={isExpanded}
-      onPress={onPress}
-    >
-      <ListRow {...rowProps} trailing={<Icon icon={icon} color="onSurface" />} />
-    </Touchable>
-  );
+  return <PressableListRow {...rowProps} trailing={<Icon icon={icon} color="onSurface" />} />;
 }

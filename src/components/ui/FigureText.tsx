@@ -6,7 +6,7 @@ import type { TextVariant } from '@/theme/textStyles';
 import { AppText, type AppTextProps } from './AppText';
 
 interface FigureTextProps extends Omit<AppTextProps, 'children'> {
-  /** A number, optionally after a qualifier such as "at least". */
+  /** A number. Any text before its last ASCII space is a qualifier, such as "at least". */
   figure: string;
   /** Puts the qualifier on its own line, for a table column. */
   isQualifierAbove?: boolean;

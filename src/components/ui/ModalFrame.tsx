@@ -33,10 +33,10 @@ export function ModalFrame({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const durationMs = useMotionDuration();
-  const [isSettled, setIsSettled] = useState(false);
+  const [isFullyOpen, setIsFullyOpen] = useState(false);
   const isSheet = placement === 'bottom';
   // While the modal moves, the second half of a double tap would press a different control.
-  const touchStyle = !isSettled && styles.untouchable;
+  const touchStyle = !isFullyOpen && styles.pointerEventsDisabled;
 
   return (
     <ReactNativeModal
@@ -62,8 +62,8 @@ export function ModalFrame({
       statusBarTranslucent
       onBackButtonPress={onRequestClose}
       onModalWillShow={() => Keyboard.dismiss()}
-      onModalShow={() => setIsSettled(true)}
-      onModalWillHide={() => setIsSettled(false)}
+      onModalShow={() => setIsFullyOpen(true)}
+      onModalWillHide={() => setIsFullyOpen(false)}
       onModalHide={onHidden}
       style={[styles.modal, styles[placement], { paddingTop: insets.top + space.lg }]}
     >
@@ -79,7 +79,7 @@ export function ModalFrame({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  pointerEventsDisabled: { pointerEvents: 'none' },
   modal: { margin: 0, alignItems: 'center' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: space.xxl, paddingBottom: space.xxxl },

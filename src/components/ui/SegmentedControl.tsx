@@ -94,7 +94,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { borderWidth: 1, borderRadius: radius.button },
   row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  cell: { flexGrow: 1, width: 0 },
   target: { padding: 2 },
   segment: {
     flexGrow: 1,

@@ -53,8 +53,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    width: '100%',
-    maxWidth: 440,
     minHeight: 56,
     paddingHorizontal: space.lg,
     borderRadius: radius.button,

@@ -23,7 +23,7 @@ import {
   checkLowFluids,
   type Warning,
 } from '../warnings';
-import { parseGirForm, type GirForm, type GirInput } from './girForm';
+import { parseGirForm, type GirForm, type GirInput, type OtherFluid } from './girForm';
 
 /** What one fluid delivers, or several together. */
 interface Infusion {
@@ -47,6 +47,9 @@ export interface GirResult {
   osmolarity: Fraction;
   glucoseGKgDay: Fraction;
   totalFluidsMlKgDay: Fraction;
+  isMainBagCentral: boolean;
+  /** The elements of input.otherFluids that are above the peripheral limit. */
+  centralOtherFluids: OtherFluid[];
   route: Route;
   warnings: Warning[];
 }
@@ -138,13 +141,9 @@ function buildGirResult(
   const girMgKgMin = input.mode === 'forward' ? input.targetGir : total.girMgKgMin;
 
   // Each fluid is tested undiluted, because the pump that dilutes it can stop.
-  const concentrationsPct = [
-    concentrationPct,
-    ...input.otherFluids.map((fluid) => fluid.glucosePct),
-  ];
-  const isCentral = concentrationsPct.some((pct) =>
-    needsCentralLine(pct, settings.peripheralLimitPct),
-  );
+  const isCentral = (pct: Fraction): boolean => needsCentralLine(pct, settings.peripheralLimitPct);
+  const isMainBagCentral = isCentral(concentrationPct);
+  const centralOtherFluids = input.otherFluids.filter((fluid) => isCentral(fluid.glucosePct));
 
   return {
     ...solution,
@@ -156,7 +155,9 @@ function buildGirResult(
     osmolarity: calculateOsmolarity(concentrationPct, settings.glucoseLabelling),
     glucoseGKgDay: total.glucoseGKgDay,
     totalFluidsMlKgDay: total.volumeMlKgDay,
-    route: isCentral ? 'central' : 'peripheral',
+    isMainBagCentral,
+    centralOtherFluids,
+    route: isMainBagCentral || centralOtherFluids.length > 0 ? 'central' : 'peripheral',
     warnings: [
       ...checkHighGir(girMgKgMin),
       ...checkHighFluids(total.volumeMlKgDay),

@@ -1,6 +1,6 @@
 import type { Fraction } from 'fraction.js';
 
-import { calculateVolumeMlKgDay, needsCentralLine } from '../glucose';
+import { calculateVolumeMlKgDay } from '../glucose';
 import { MAX_PERIPHERAL_OPTION_ML_KG_DAY } from '../limits';
 import type { PeripheralLimitPct } from '../settings';
 import { convertFromMlKgDay } from '../volume';
@@ -20,8 +20,7 @@ export function findPeripheralOption(
   limitPct: PeripheralLimitPct,
 ): PeripheralOption | null {
   const { input, otherFluidsTotal } = result;
-  if (!needsCentralLine(result.concentrationPct, limitPct)) return null;
-  if (input.otherFluids.some((fluid) => needsCentralLine(fluid.glucosePct, limitPct))) return null;
+  if (!result.isMainBagCentral || result.centralOtherFluids.length > 0) return null;
 
   const mainBagGir = result.girMgKgMin.sub(otherFluidsTotal.girMgKgMin);
   const volumeMlKgDay = calculateVolumeMlKgDay(mainBagGir, limitPct);

@@ -26,7 +26,7 @@ export interface Recipe {
   warnings: Warning[];
 }
 
-export type MixerOutcome = Outcome<Recipe, MixerErrors>;
+type MixerOutcome = Outcome<Recipe, MixerErrors>;
 
 function calculateAdditiveMl({ basePct, additivePct, targetPct, volumeMl }: MixerInput): Fraction {
   return volumeMl.mul(targetPct.sub(basePct)).div(additivePct.sub(basePct));

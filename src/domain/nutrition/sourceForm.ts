@@ -6,7 +6,7 @@ export const FEED_SOURCE_TYPES = [...PRESET_FEED_TYPES, 'fortified'] as const;
 export type SourceType = (typeof IV_SOURCE_TYPES)[number] | (typeof FEED_SOURCE_TYPES)[number];
 
 /** The unit in which a source's volume is typed. */
-export type EntryMode = VolumeEntry['unit'];
+type EntryMode = VolumeEntry['unit'];
 export const FEED_ENTRY_MODES = ['mL/feed', 'mL/kg/day', 'mL/day'] as const;
 
 /** The composition fields of each source type. A type with none takes its values from settings. */

@@ -37,7 +37,7 @@ export interface NutritionTotals {
   warnings: Warning[];
 }
 
-export type NutritionOutcome = Outcome<NutritionTotals, FormErrors>;
+type NutritionOutcome = Outcome<NutritionTotals, FormErrors>;
 
 function listWarnings(iv: Intake, total: Intake): Warning[] {
   const girWarnings = isHighGir(iv.girMgKgMin)

@@ -13,6 +13,8 @@ import { TWO_DECIMAL_RATE_BELOW_ML_H } from '@/domain/precision';
 import { formatExactQuantity, formatPct } from '@/format/figures';
 import { formatRange } from '@/format/ranges';
 
+import { getReferenceNumber } from './references';
+
 export interface Rule {
   name: string;
   value: string;
@@ -26,17 +28,17 @@ export function listThresholds(peripheralLimitPct: number): Rule[] {
     {
       name: 'Central line',
       value: `above ${formatPct(peripheralLimitPct)}`,
-      basis: 'Your setting; reference 2',
+      basis: `Your setting; reference ${getReferenceNumber('centralLine')}`,
     },
     {
       name: 'GIR warning',
       value: `above ${formatExactQuantity(HIGH_GIR_MG_KG_MIN, 'mg/kg/min')}`,
-      basis: 'Reference 1',
+      basis: `Reference ${getReferenceNumber('highGir')}`,
     },
     {
       name: 'IV lipid caution',
       value: `above ${formatExactQuantity(HIGH_IV_LIPID_G_KG_DAY, 'g/kg/day')}`,
-      basis: 'Reference 3',
+      basis: `Reference ${getReferenceNumber('ivLipid')}`,
     },
     {
       name: 'Hypotonic bag caution',

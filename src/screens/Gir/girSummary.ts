@@ -15,7 +15,7 @@ import {
   type Summary,
 } from '@/format/summary';
 
-import { describeCentralOtherFluids, formatGir } from './girText';
+import { describeCentralGirFluids, formatGir } from './girText';
 
 function formatOtherFluidLine(fluid: OtherFluid, index: number): string {
   const rate = formatExactQuantity(fluid.rateMlH, 'mL/h');
@@ -37,7 +37,7 @@ function listInputLines(input: GirInput): string[] {
 }
 
 function listResultLines(result: GirResult, settings: UnitSettings): string[] {
-  const centralFluidsLine = describeCentralOtherFluids(result, settings.peripheralLimitPct);
+  const centralFluidsLine = describeCentralGirFluids(result, settings.peripheralLimitPct);
   return [
     result.input.mode === 'forward'
       ? `Prescribe: ${formatPct(result.concentrationPct)} glucose`

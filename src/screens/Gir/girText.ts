@@ -1,7 +1,6 @@
 import type { GirResult } from '@/domain/gir/girResult';
-import { needsCentralLine } from '@/domain/glucose';
 import type { PeripheralLimitPct } from '@/domain/settings';
-import { appendUnit, formatExact, formatFigure, formatPct, formatQuantity } from '@/format/figures';
+import { appendUnit, formatExact, formatFigure, formatInfusion } from '@/format/figures';
 import { describeCentralFluids } from '@/format/routeMessages';
 import { formatOtherFluidName } from '@/format/rowNames';
 
@@ -17,18 +16,18 @@ export function formatGir(result: GirResult): string {
 /** Formats the result on one line, for the keyboard bar. */
 export function formatGirHeadline(result: GirResult): string {
   if (result.input.mode === 'reverse') return `GIR ${formatGir(result)}`;
-  return `${formatPct(result.concentrationPct)} at ${formatQuantity(result.rateMlH, 'mL/h')}`;
+  return formatInfusion(result.concentrationPct, result.rateMlH);
 }
 
 /** Names every fluid that needs a central line. Returns null unless an other fluid does. */
-export function describeCentralOtherFluids(
-  { input, concentrationPct }: GirResult,
+export function describeCentralGirFluids(
+  { input, isMainBagCentral, centralOtherFluids }: GirResult,
   limitPct: PeripheralLimitPct,
 ): string | null {
-  const names = input.otherFluids.flatMap((fluid, index) =>
-    needsCentralLine(fluid.glucosePct, limitPct) ? [formatOtherFluidName(fluid, index)] : [],
+  if (centralOtherFluids.length === 0) return null;
+
+  const names = centralOtherFluids.map((fluid) =>
+    formatOtherFluidName(fluid, input.otherFluids.indexOf(fluid)),
   );
-  if (names.length > 0 && needsCentralLine(concentrationPct, limitPct))
-    names.unshift('the main bag');
-  return describeCentralFluids(names, limitPct);
+  return describeCentralFluids(isMainBagCentral ? ['the main bag', ...names] : names, limitPct);
 }

@@ -35,11 +35,13 @@ export function createSettingsActions({ getState, setState }: StateStore): Setti
       const stockBags = toggleStockBag(settings.stockBags, bagPct);
       setState({
         settings: { ...settings, stockBags },
+        // Without a pick, mixer keeps its identity, so that autosave does not write it.
         mixer: hasPicks(mixer) ? restrictPicksToStock(mixer, stockBags) : mixer,
       });
     },
 
     restoreDefaultSettings: () => {
+      // A copy counts as a change, so settings that were unreadable at launch are overwritten.
       setState({ settings: { ...DEFAULT_SETTINGS }, toast: { text: 'Defaults restored' } });
     },
   };

@@ -154,18 +154,30 @@ describe('the modals', () => {
 });
 
 describe('"From GIR screen"', () => {
-  it('gives the GIR of Find GIR on the screen and in the summary', async () => {
-    const gir = buildGirForm({ mode: 'reverse', runningPct: '10', volume: '90' });
-    const { user, clipboard } = await renderApp({ state: { patient: buildPatient('1.2'), gir } });
-    await user.press(getButton('Copy summary'));
+  const runningInfusion = {
+    patient: buildPatient('1.2'),
+    gir: buildGirForm({ mode: 'reverse', runningPct: '10', volume: '90' }),
+  };
+
+  it('shows the same GIR as Find GIR', async () => {
+    const { user } = await renderApp({ state: runningInfusion });
     expect(getResults('gir').getAllByText('6.3 mg/kg/min')).toHaveLength(2);
+
+    await openTab(user, 'Nutrition');
+    await addSource(user, 'From GIR screen');
+
+    expect(screen.getByLabelText('GIR, mg/kg/min: IV only 6.3')).toBeVisible();
+  });
+
+  it('copies the same GIR as Find GIR', async () => {
+    const { user, clipboard } = await renderApp({ state: runningInfusion });
+    await user.press(getButton('Copy summary'));
     expect(clipboard.text).toContain('GIR delivered: 6.3 mg/kg/min');
 
     await openTab(user, 'Nutrition');
     await addSource(user, 'From GIR screen');
     await user.press(getButton('Copy summary'));
 
-    expect(screen.getByLabelText('GIR, mg/kg/min: IV only 6.3')).toBeVisible();
     expect(clipboard.text).toContain('GIR, IV only: 6.3 mg/kg/min');
   });
 
@@ -206,5 +218,6 @@ describe('30 sources', () => {
     await restartApp(storage, '/nutrition');
 
     expect(getResults('nutrition').getByText('Fluids 30 mL/kg/day')).toBeVisible();
+    expect(getResults('nutrition').getAllByText(/^W{38}[W\d]\d$/)).toHaveLength(29);
   });
 });

@@ -34,8 +34,8 @@ export function NumberFieldPair({ first, second }: NumberFieldPairProps): ReactE
   return (
     <View>
       <View style={styles.row}>
-        {[first, second].map((field) => (
-          <View key={field.label} style={styles.cell}>
+        {[first, second].map((field, index) => (
+          <View key={index} style={styles.cell}>
             <FieldLabel>{field.label}</FieldLabel>
             <NumberInput {...field} />
           </View>

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   content: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  rowHeading: { flex: 1, minHeight: size.control },
+  rowHeading: { flexGrow: 1, width: 0, minHeight: size.control },
   text: { flex: 1 },
 });

@@ -25,8 +25,10 @@ export function createTypingStore(): StoreApi<TypingState> {
 }
 
 /** Shared by all fields, because a half-typed value in one can make another invalid. */
-export const TypingContext = createContext(createTypingStore());
+export const TypingContext = createContext<StoreApi<TypingState> | null>(null);
 
 export function useTypingSelector<Value>(selectValue: (state: TypingState) => Value): Value {
-  return useStore(use(TypingContext), selectValue);
+  const store = use(TypingContext);
+  if (!store) throw new Error('useTypingSelector requires a TypingContext provider');
+  return useStore(store, selectValue);
 }

@@ -17,11 +17,11 @@ export function useVisibleError(
   error: ErrorMessage | undefined,
 ): string | undefined {
   const isDeferred = useTypingSelector((state) => state.isTyping && error?.isImmediate === false);
-  const [reportedText, setReportedText] = useState<string | null>(null);
+  const [textWithError, setTextWithError] = useState<string | null>(null);
 
-  const visibleError = !isDeferred || reportedText === fieldText ? error : undefined;
-  const nextReportedText = visibleError ? fieldText : null;
-  if (nextReportedText !== reportedText) setReportedText(nextReportedText);
+  const visibleError = !isDeferred || textWithError === fieldText ? error : undefined;
+  const nextTextWithError = visibleError ? fieldText : null;
+  if (nextTextWithError !== textWithError) setTextWithError(nextTextWithError);
 
   return visibleError?.text;
 }

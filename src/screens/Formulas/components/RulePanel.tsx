@@ -49,5 +49,5 @@ export function RulePanel({ title, icon, introduction, rules }: RulePanelProps):
 const styles = StyleSheet.create({
   item: { paddingHorizontal: space.lg, paddingVertical: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  name: { flexGrow: 1, width: 0 },
 });

@@ -13,7 +13,7 @@ import type { GirResult } from '@/domain/gir/girResult';
 import { formatPct, formatQuantity } from '@/format/figures';
 import { useAppSelector } from '@/store/StoreContext';
 
-import { describeCentralOtherFluids, formatGir, formatGirFigure } from '../girText';
+import { describeCentralGirFluids, formatGir, formatGirFigure } from '../girText';
 
 interface GirResultCardProps {
   result: GirResult | undefined;
@@ -31,7 +31,7 @@ export function GirResultCard({ result, prompt }: GirResultCardProps): ReactElem
     return <EmptyResultCard title={title} unit={unit} watermark={Droplet} prompt={prompt} />;
   }
 
-  const centralFluidsText = describeCentralOtherFluids(result, limitPct);
+  const centralFluidsText = describeCentralGirFluids(result, limitPct);
   const footer = (
     <>
       <ResultFact icon={Gauge} text={formatQuantity(result.rateMlH, 'mL/h')} isProminent />

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   grid: { flexWrap: 'wrap', gap: space.sm },
   pair: { flexGrow: 1, flexShrink: 1, gap: space.sm },
   tile: { gap: 6, padding: space.md, borderWidth: 1, borderRadius: radius.button },
-  halfWidthTile: { flex: 1, paddingRight: space.xs },
+  halfWidthTile: { flexGrow: 1, width: 0, paddingRight: space.xs },
   fullWidthTile: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,17 +17,15 @@ import { OtherFluidRow } from './OtherFluidRow';
 /** The other fluids in the line, and the switch that counts them within the typed volume. */
 export function OtherFluidList(): ReactElement {
   const fluids = useAppSelector((state) => state.gir.otherFluids);
-  const isAllowance = useAppSelector((state) => state.gir.volumeIncludesOtherFluids);
-  const { otherFluids, updateGir } = useActions();
+  const isSwitchOn = useAppSelector((state) => state.gir.volumeIncludesOtherFluids);
+  const { addOtherFluid, updateGir } = useActions();
   const [addedId, setAddedId] = useState<string | null>(null);
   const isFull = fluids.length >= MAX_OTHER_FLUID_COUNT;
 
   function addFluid(): void {
     const fluid = createOtherFluid(nanoid());
     setAddedId(fluid.id);
-    // The switch was hidden, so it reappears in its default position.
-    if (fluids.length === 0) updateGir({ volumeIncludesOtherFluids: false });
-    otherFluids.appendRows([fluid]);
+    addOtherFluid(fluid);
   }
 
   return (
@@ -68,7 +66,7 @@ export function OtherFluidList(): ReactElement {
           <View style={styles.section}>
             <SwitchRow
               label="Volume includes other fluids"
-              value={isAllowance}
+              value={isSwitchOn}
               onChange={(volumeIncludesOtherFluids) => updateGir({ volumeIncludesOtherFluids })}
             />
           </View>

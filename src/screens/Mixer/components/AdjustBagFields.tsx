@@ -19,13 +19,8 @@ interface AdjustBagFieldsProps {
 /** The existing bag, its target strength and the solution to add. */
 export function AdjustBagFields({ form, errors, targetField }: AdjustBagFieldsProps): ReactElement {
   const stockBags = useAppSelector((state) => state.settings.stockBags);
-  const { updateMixer } = useActions();
+  const { updateMixer, discardUnavailableAdditive } = useActions();
   const { options, additivePct } = selectAdditive(form, stockBags);
-
-  function discardUnavailablePick(): void {
-    if (form.pickedAdditivePct !== null && form.pickedAdditivePct !== additivePct)
-      updateMixer({ pickedAdditivePct: null });
-  }
 
   return (
     <>
@@ -36,7 +31,7 @@ export function AdjustBagFields({ form, errors, targetField }: AdjustBagFieldsPr
           text: form.currentPct,
           error: describeFieldError(errors?.currentPct),
           onChangeText: (currentPct) => updateMixer({ currentPct }),
-          onBlur: discardUnavailablePick,
+          onBlur: discardUnavailableAdditive,
         }}
         second={{
           label: 'Current volume',

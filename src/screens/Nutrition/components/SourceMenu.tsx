@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SOURCE_ICONS } from '@/components/clinical/sourceIcons';
 import { AppText } from '@/components/ui/AppText';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { Touchable } from '@/components/ui/Touchable';
+import { PressableListRow } from '@/components/ui/PressableListRow';
 import type { GirResult } from '@/domain/gir/girResult';
 import { MAX_SOURCE_COUNT } from '@/domain/limits';
 import { convertGirToSources } from '@/domain/nutrition/girSources';
@@ -16,7 +15,7 @@ import {
   IV_SOURCE_TYPES,
   type SourceForm,
 } from '@/domain/nutrition/sourceForm';
-import { formatPct, formatQuantity } from '@/format/figures';
+import { formatInfusion } from '@/format/figures';
 import { formatCount } from '@/format/lists';
 import { SOURCE_TYPE_NAMES } from '@/format/rowNames';
 import { useGirOutcome } from '@/hooks/useGirOutcome';
@@ -30,33 +29,16 @@ const SECTIONS = [
   { title: 'Feeds', types: FEED_SOURCE_TYPES },
 ];
 
-interface MenuItemProps extends ListRowProps {
-  disabled?: boolean;
-  onPress: () => void;
-}
-
 interface SourceMenuProps {
   onSelect: (sources: readonly SourceForm[]) => void;
 }
 
 function describeGirInfusion({ concentrationPct, rateMlH, input }: GirResult): string {
-  const mainBag = `${formatPct(concentrationPct)} at ${formatQuantity(rateMlH, 'mL/h')}`;
+  const mainBag = formatInfusion(concentrationPct, rateMlH);
   const otherFluidCount = input.otherFluids.length;
   return otherFluidCount > 0
     ? `${mainBag} and ${formatCount(otherFluidCount, 'other fluid')}`
     : mainBag;
-}
-
-function MenuItem({ disabled, onPress, ...rowProps }: MenuItemProps): ReactElement {
-  return (
-    <Touchable
-      aria-label={`${rowProps.title}, ${rowProps.subtitle}`}
-      disabled={disabled}
-      onPress={onPress}
-    >
-      <ListRow {...rowProps} />
-    </Touchable>
-  );
 }
 
 function GirMenuItem({ onSelect }: SourceMenuProps): ReactElement | null {
@@ -68,7 +50,7 @@ function GirMenuItem({ onSelect }: SourceMenuProps): ReactElement | null {
   const hasIvGlucose = sources.some((source) => source.type === 'ivGlucose');
   const duplicateNote = hasIvGlucose ? ', on top of the IV glucose already listed' : '';
   return (
-    <MenuItem
+    <PressableListRow
       icon={Import}
       title="From GIR screen"
       subtitle={
@@ -100,7 +82,7 @@ export function SourceMenu({ onSelect }: SourceMenuProps): ReactElement {
             {title}
           </AppText>
           {types.map((type) => (
-            <MenuItem
+            <PressableListRow
               key={type}
               {...SOURCE_ICONS[type]}
               title={SOURCE_TYPE_NAMES[type]}

@@ -94,13 +94,13 @@ const TableRow = memo(function TableRow({
 /** What each source contributes to the totals. */
 export function SourceTable({ totals }: SourceTableProps): ReactElement {
   const settings = useAppSelector((state) => state.settings);
-  const { isTableStacked } = useLayout();
+  const { isTableStacked, isNarrow } = useLayout();
 
   const { total } = totals;
   const sources = addSourceNames(totals.sources, settings);
   const hasLongName = sources.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   const hasLowerBound = total.protein.isLowerBound || total.lipid.isLowerBound;
-  const isStacked = isTableStacked || hasLongName || hasLowerBound;
+  const isStacked = isTableStacked || isNarrow || hasLongName || hasLowerBound;
 
   return (
     <Panel>

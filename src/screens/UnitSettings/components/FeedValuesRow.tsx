@@ -28,13 +28,12 @@ function useFeedField(
 ): NumberInputProps {
   const savedText = useAppSelector((state) => state.settings.feeds[feedType][quantity]);
   const { updateFeed } = useActions();
-  const draft = useSettingDraft({
+  return useSettingDraft({
     quantity,
     savedText,
     isFieldShown,
     onSave: (text) => updateFeed(feedType, { [quantity]: text }),
   });
-  return { ...draft, unit: quantity === 'kcalPer100' ? 'kcal/100 mL' : 'g/100 mL' };
 }
 
 /** One feed's saved energy and carbohydrate, and its four fields while it is expanded. */
@@ -49,6 +48,7 @@ export function FeedValuesRow({
   const protein = useFeedField(feedType, 'proteinPer100', isExpanded);
   const fat = useFeedField(feedType, 'fatPer100', isExpanded);
 
+  // Not appendPer100Ml: with large text, "carbohydrate per 100 mL" is wider than the row.
   const savedValues = `${formatExactQuantity(kcalPer100, 'kcal')}, ${formatExactQuantity(carbPer100, 'g')} carbohydrate per 100${NO_BREAK_SPACE}mL`;
   const invalidField = [energy, carbohydrate, protein, fat].find((field) => field.error);
   const hiddenError = isExpanded ? undefined : invalidField?.error?.text;

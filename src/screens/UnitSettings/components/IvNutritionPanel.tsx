@@ -27,9 +27,9 @@ export function IvNutritionPanel(): ReactElement {
 
   return (
     <TitledPanel title="IV nutrition" icon={Syringe}>
-      <NumberFieldRow {...SOURCE_ICONS.amino} field={{ ...aminoAcids, unit: 'g/100 mL' }} />
+      <NumberFieldRow {...SOURCE_ICONS.amino} field={aminoAcids} />
       <Separator />
-      <NumberFieldRow {...SOURCE_ICONS.lipid} field={{ ...lipid, unit: '%' }} />
+      <NumberFieldRow {...SOURCE_ICONS.lipid} field={lipid} />
     </TitledPanel>
   );
 }

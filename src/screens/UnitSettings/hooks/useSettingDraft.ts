@@ -7,12 +7,13 @@ import type { ErrorMessage } from '@/components/ui/field/useVisibleError';
 import type { FieldError } from '@/domain/fieldError';
 import type { Quantity } from '@/domain/limits';
 import { parseSetting } from '@/domain/parseField';
+import type { FeedValues } from '@/domain/settings';
 import { describeError } from '@/format/fieldMessages';
 import { formatExactQuantity } from '@/format/figures';
 import { QUANTITY_LABELS } from '@/format/ranges';
 
 interface SettingDraftOptions {
-  quantity: Quantity;
+  quantity: 'aminoGPer100' | 'lipidPct' | keyof FeedValues;
   savedText: string;
   /** False while the field is hidden, which ends editing as leaving the screen does. */
   isFieldShown?: boolean;
@@ -35,7 +36,7 @@ export function useSettingDraft({
   savedText,
   isFieldShown = true,
   onSave,
-}: SettingDraftOptions): Omit<NumberInputProps, 'unit'> {
+}: SettingDraftOptions): NumberInputProps {
   const [text, setText] = useState(savedText);
   const isEditable = useIsFocused() && isFieldShown;
   const parsed = parseSetting(text, quantity);
@@ -54,6 +55,7 @@ export function useSettingDraft({
 
   return {
     label: QUANTITY_LABELS[quantity].name,
+    unit: QUANTITY_LABELS[quantity].unit,
     text,
     error: parsed.error && describeDraftError(parsed.error, quantity, savedText),
     onChangeText: setText,
