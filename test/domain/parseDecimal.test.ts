@@ -71,6 +71,10 @@ describe('convertToDecimalText', () => {
     expect(convertToDecimalText(new Fraction('.850'))).toBe('0.85');
   });
 
+  it('keeps every decimal of a 12-character value', () => {
+    expect(convertToDecimalText(new Fraction('9.9999999999'))).toBe('9.9999999999');
+  });
+
   it('drops the decimals that exceed the field length', () => {
     expect(convertToDecimalText(new Fraction('123.456789019999'))).toBe('123.45678901');
   });

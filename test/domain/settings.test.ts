@@ -1,4 +1,8 @@
-import { toggleStockBag } from '@/domain/settings';
+import { DEFAULT_SETTINGS, toggleStockBag } from '@/domain/settings';
+
+it('follows the system theme by default', () => {
+  expect(DEFAULT_SETTINGS.theme).toBe('system');
+});
 
 describe('toggleStockBag', () => {
   it('inserts an absent bag in ascending order', () => {
