@@ -34,8 +34,8 @@ const LIGHT_PALETTE = {
   bagBase: '#FFF0F6',
   bagAdditive: '#F2A0C4',
   dangerTrack: '#F5BDB8',
-  inverseSurface: '#1F161B',
-  onInverseSurface: '#FFFFFF',
+  toast: '#1F161B',
+  onToast: '#FFFFFF',
   scrim: '#000000',
 };
 
@@ -78,8 +78,8 @@ const DARK_PALETTE: Palette = {
   bagBase: '#FFF0F6',
   bagAdditive: '#F2A0C4',
   dangerTrack: '#66211C',
-  inverseSurface: '#F6EFF3',
-  onInverseSurface: '#1F161B',
+  toast: '#52454E',
+  onToast: '#FFFFFF',
   scrim: '#000000',
 };
 

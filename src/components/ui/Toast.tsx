@@ -29,19 +29,15 @@ export function Toast({ text, isFailure, onUndo }: ToastProps): ReactElement {
       role="status"
       entering={FadeIn.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={[
-        styles.toast,
-        onUndo && styles.toastWithButton,
-        { backgroundColor: palette.inverseSurface },
-      ]}
+      style={[styles.toast, onUndo && styles.toastWithButton, { backgroundColor: palette.toast }]}
     >
       {/* Undo leads, so that the second half of a double tap on "New baby" cannot press it. */}
       {onUndo ? (
         <ActionButton label="Undo" icon={Undo2} shape="pill" onPress={onUndo} />
       ) : (
-        <Icon icon={isFailure ? CircleAlert : Check} color="onInverseSurface" size={20} />
+        <Icon icon={isFailure ? CircleAlert : Check} color="onToast" size={20} />
       )}
-      <AppText variant="bodyStrong" color="onInverseSurface" style={styles.text}>
+      <AppText variant="bodyStrong" color="onToast" style={styles.text}>
         {text}
       </AppText>
     </Animated.View>

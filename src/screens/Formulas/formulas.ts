@@ -67,7 +67,7 @@ export function listGlucoseFormulas(labelling: GlucoseLabelling): Formula[] {
       unit: 'mg/kg/min',
       numerator: 'glucose % × mL/kg/day',
       denominator: `${GIR_DIVISOR}`,
-      note: `${GIR_DIVISOR} is 1440 minutes a day, divided by 10 mg/mL for each 1%. Other fluids add their own GIR.`,
+      note: `${GIR_DIVISOR} is 1440 minutes a day, divided by 10\u00A0mg/mL for each 1%. Other fluids add their own GIR.`,
     },
     {
       name: 'Concentration',

@@ -31,7 +31,7 @@ export const REFERENCES = [
   },
   {
     id: 'labelling',
-    fact: 'Monohydrate (US): 3.4 kcal/g and 50.5 mOsm/L per 1%. Anhydrous (UK, BP): 4 and 55.5.',
+    fact: 'Monohydrate (US): 3.4 kcal/g and 50.5\u00A0mOsm/L per 1%.\nAnhydrous (UK, BP): 4 and 55.5.',
     citation: 'Glucose product labels.',
   },
   {

@@ -18,15 +18,16 @@ const GRADUATIONS_PATH = 'M11 56h10M11 76h6M11 96h10M11 116h6';
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 interface BagDiagramProps {
-  width: number;
+  isCompact: boolean;
   /** The additive's share of the bag's volume, from 0 to 1. */
   additiveRatio: number;
   label: string;
 }
 
 /** An infusion bag filled with its two parts in proportion. */
-export function BagDiagram({ width, additiveRatio, label }: BagDiagramProps): ReactElement {
+export function BagDiagram({ isCompact, additiveRatio, label }: BagDiagramProps): ReactElement {
   const palette = usePalette();
+  const width = isCompact ? 72 : 98;
   const additiveHeight = additiveRatio * LIQUID_HEIGHT;
   const animatedProps = useAnimatedProps(() => ({
     height: withTiming(additiveHeight, { duration: MOTION_DURATION_MS }),
@@ -66,7 +67,12 @@ export function BagDiagram({ width, additiveRatio, label }: BagDiagramProps): Re
         </G>
       </Svg>
       <View style={styles.labelArea}>
-        <AppText variant="fact" color="heroEnd" maxFontSizeMultiplier={1} style={styles.label}>
+        <AppText
+          variant={isCompact ? 'badge' : 'fact'}
+          color="heroEnd"
+          maxFontSizeMultiplier={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -86,7 +86,7 @@ export function RecipeCard({ recipe }: RecipeCardProps): ReactElement {
         </View>
         {!isVeryNarrow && (
           <BagDiagram
-            width={isNarrow ? 72 : 98}
+            isCompact={isNarrow}
             additiveRatio={recipe.additive.volumeMl.div(recipe.input.volumeMl).valueOf()}
             label={formatQuantity(recipe.actualPct, '%')}
           />

@@ -117,8 +117,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  name: { flexGrow: 6, width: 100, alignSelf: 'center' },
+  name: { flexGrow: 10, width: 100, alignSelf: 'center' },
   fullWidthName: { width: '100%' },
-  cell: { flexGrow: 1, width: 76, textAlign: 'right' },
+  cell: { flexGrow: 1, width: 73, textAlign: 'right' },
   figure: { paddingVertical: 5 },
 });

@@ -21,6 +21,7 @@ export function TotalsCard({ totals, centralSourcesText }: TotalsCardProps): Rea
     <>
       <ResultFact
         icon={Droplets}
+        isProminent
         text={`Fluids ${formatQuantity(total.fluidMlKgDay, 'mL/kg/day')}`}
       />
       {hasFeeds && (
