@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     boxShadow: shadow.toast,
   },
   text: { flex: 1, paddingVertical: space.sm },
-  toastWithButton: { paddingLeft: 6, borderRadius: 28 },
+  toastWithButton: { paddingLeft: space.sm },
 });
