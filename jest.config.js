@@ -25,6 +25,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render of a run transforms React Native, which is slow with a cold cache.
   testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
