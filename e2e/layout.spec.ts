@@ -45,6 +45,8 @@ async function listAxeViolations(page: Page): Promise<string[]> {
 
 for (const [name, scene] of Object.entries(SCENES)) {
   test(`${name} has no axe violation in either theme`, async ({ page }) => {
+    // Without motion, axe cannot sample the contrast of a toast while it fades out.
+    await page.emulateMedia({ reducedMotion: 'reduce' });
     await showScene(page, scene, DEVICES.phone);
     expect(await listAxeViolations(page)).toEqual([]);
 
