@@ -87,8 +87,8 @@ it('6: rejects a target of 25% from 10% and 20%', () => {
   );
 });
 
-// 100 × (12.5 − 10) ÷ (50 − 10) = 6.25. The check as first specified expects 6.7 mL, which is the
-// volume to add without removing any (100 × 2.5 ÷ 37.5). Removing and adding 6.7 mL makes 12.68%,
+// 100 × (12.5 − 10) ÷ (50 − 10) = 6.25, so the volume is 6.3 mL and not 6.7 mL. 6.7 mL is the
+// volume to add without removing any (100 × 2.5 ÷ 37.5). Removing and adding it makes 12.68%,
 // which is above the peripheral limit.
 it('7: adjusts 100 mL of 10% to 12.5% by exchanging 6.3 mL for 50%', () => {
   const recipe = calculateRecipe(

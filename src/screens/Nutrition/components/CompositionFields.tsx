@@ -6,15 +6,18 @@ import type { NumberInputProps } from '@/components/ui/field/NumberInput';
 import type { FieldErrors } from '@/domain/fieldError';
 import type { SourceForm } from '@/domain/nutrition/sourceForm';
 import { describeFieldError } from '@/format/fieldMessages';
+import { QUANTITY_LABELS } from '@/format/ranges';
 import { useActions } from '@/store/StoreContext';
 
+const { pnAminoGPer100, kcalPer100, carbPer100, proteinPer100, fatPer100 } = QUANTITY_LABELS;
+
 const FIELD_LABELS = {
-  glucosePct: { label: 'Glucose', unit: '%' },
-  aminoGPer100: { label: 'Amino acids', unit: 'g/100 mL' },
-  kcalPer100: { label: 'Energy', unit: 'kcal/100 mL' },
-  carbPer100: { label: 'Carbohydrate', unit: 'g/100 mL' },
-  proteinPer100: { label: 'Protein (optional)', unit: 'g/100 mL' },
-  fatPer100: { label: 'Fat (optional)', unit: 'g/100 mL' },
+  glucosePct: { name: 'Glucose', unit: '%' },
+  aminoGPer100: pnAminoGPer100,
+  kcalPer100,
+  carbPer100,
+  proteinPer100: { ...proteinPer100, name: `${proteinPer100.name} (optional)` },
+  fatPer100: { ...fatPer100, name: `${fatPer100.name} (optional)` },
 } as const;
 
 interface CompositionFieldsProps {
@@ -28,7 +31,8 @@ export function CompositionFields({ source, errors }: CompositionFieldsProps): R
 
   function buildField(fieldName: keyof typeof FIELD_LABELS, text: string): NumberInputProps {
     return {
-      ...FIELD_LABELS[fieldName],
+      label: FIELD_LABELS[fieldName].name,
+      unit: FIELD_LABELS[fieldName].unit,
       text,
       error: describeFieldError(errors?.[fieldName]),
       onChangeText: (nextText) => replaceRow({ ...source, [fieldName]: nextText }),
