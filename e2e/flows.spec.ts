@@ -13,7 +13,9 @@ async function copySummary(page: Page): Promise<string> {
 
 async function tapAndType(page: Page, label: string, text: string): Promise<void> {
   await getField(page, label).click();
-  await page.keyboard.type(text, { delay: 30 });
+  // react-native-web selects a field's text in a timer, after the focus event.
+  await expect(getField(page, label)).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type(text);
 }
 
 async function swipeLeft(page: Page, rowName: string, distance: number): Promise<void> {

@@ -43,8 +43,14 @@ describe('typed text', () => {
     expect(screen.getByLabelText('Glucose volume, millilitres per day')).toHaveDisplayValue('60');
   });
 
-  it('is selected on focus, but not after the first keystroke', async () => {
+  it('requests no selection while it is empty', async () => {
     await renderApp();
+
+    expect(getField('Weight')).toHaveProp('selectTextOnFocus', false);
+  });
+
+  it('is selected on focus, but not after the first keystroke', async () => {
+    await renderApp({ state: { patient: buildPatient('2') } });
     expect(getField('Weight')).toHaveProp('selectTextOnFocus', true);
 
     fireEvent.changeText(getField('Weight'), '1');

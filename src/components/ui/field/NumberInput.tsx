@@ -76,8 +76,9 @@ export function NumberInput({
       value={text}
       keyboardType="decimal-pad"
       autoFocus={autoFocus}
-      // Android also selects all on a layout pass, after which a keystroke would replace the text.
-      selectTextOnFocus={!isEdited}
+      // The selection can be applied late (on Android, at the next layout pass). If that follows
+      // a keystroke, the next keystroke replaces it.
+      selectTextOnFocus={text !== '' && !isEdited}
       isInvalid={visibleError !== undefined}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
